@@ -1,0 +1,35 @@
+// The interfaces that are each a single call into the platform.
+import { randomUUID } from "expo-crypto";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { getLocales } from "expo-localization";
+import { AppState, Share } from "react-native";
+
+export const clock = { now: () => Date.now() };
+
+export const ids = { next: () => randomUUID() };
+
+export const messages = { share: (message) => Share.share({ message }) };
+
+export const region = {
+  read() {
+    const [{ decimalSeparator, regionCode }] = getLocales();
+    return { decimalSeparator: decimalSeparator ?? ".", regionCode };
+  },
+};
+
+// iOS is "inactive" under a permission dialog or Control Centre, with the app still in view.
+export const lifecycle = {
+  isForeground: () => AppState.currentState !== "background",
+  watch(listener) {
+    const subscription = AppState.addEventListener("change", (state) => listener(state !== "background"));
+    return () => subscription.remove();
+  },
+};
+
+export const display = {
+  // Both calls reject on Android once the activity has gone, and with it the display to keep on.
+  keepAwake(tag) {
+    activateKeepAwakeAsync(tag).catch(() => {});
+    return () => void deactivateKeepAwake(tag).catch(() => {});
+  },
+};

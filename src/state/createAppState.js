@@ -1,0 +1,30 @@
+import { createCollection } from "./createCollection.js";
+import { createExporter } from "./createExporter.js";
+import { createNotices } from "./createNotices.js";
+import { createPermissions } from "./createPermissions.js";
+import { createPhoneStatus } from "./createPhoneStatus.js";
+import { createPosition } from "./createPosition.js";
+import { createSettings } from "./createSettings.js";
+
+/**
+ * Builds every store, once, for the screens and the background handlers alike. It reads nothing and starts no sensor.
+ * Each store is a zustand store with its actions beside `getState`. One that holds user data has `reset()`, which
+ * empties its memory after a wipe.
+ */
+export function createAppState(device) {
+  const notices = createNotices();
+  const core = {
+    notices,
+    settings: createSettings({ device, notices }),
+    permissions: createPermissions({ device }),
+    phone: createPhoneStatus({ device }),
+    position: createPosition({ device }),
+    exporter: createExporter({ device }),
+  };
+  const context = { device, ...core };
+
+  return {
+    ...core,
+    places: createCollection(context, "places", "Saved places"),
+  };
+}

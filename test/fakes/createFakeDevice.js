@@ -1,0 +1,24 @@
+import { createStore } from "../../src/device/createStore.js";
+import { createFakeCamera } from "./createFakeCamera.js";
+import { createFakeFiles } from "./createFakeFiles.js";
+import { createFakeKeyValues } from "./createFakeKeyValues.js";
+import { createFakePermissions } from "./createFakePermissions.js";
+import { createFakeSensors } from "./createFakeSensors.js";
+import { createFakeSystem } from "./createFakeSystem.js";
+
+/**
+ * A whole device of stand-ins. Hand the same `keyValues` to a second one to restart the app.
+ * A stand-in that can be left switched on has `running()`, which names what is on.
+ */
+export function createFakeDevice({ keyValues = createFakeKeyValues() } = {}) {
+  return {
+    ...createFakeSystem(),
+    keyValues,
+    store: createStore(keyValues),
+    sensors: createFakeSensors(),
+    permissions: createFakePermissions(),
+    camera: createFakeCamera(),
+    files: createFakeFiles(),
+    datePicker: { Picker: ({ value, inSheet }) => inSheet(null, value) },
+  };
+}
