@@ -1,0 +1,29 @@
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Dock from "./Dock.js";
+import Text from "./Text.js";
+
+/** A title, content that scrolls, and the dock. With `scroll={false}` the content lays itself out, as a list does. */
+export default function Screen({ title, dock, scroll = true, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+      <Text variant="title" role="heading" numberOfLines={1} className="px-5 pb-3 pt-4">
+        {title}
+      </Text>
+      {scroll ? (
+        <ScrollView
+          className="flex-1"
+          contentContainerClassName="grow gap-3 px-3 pb-3"
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View className="flex-1 gap-3 px-3 pb-3">{children}</View>
+      )}
+      <Dock>{dock}</Dock>
+    </View>
+  );
+}
