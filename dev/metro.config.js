@@ -1,0 +1,3 @@
+const createMetroConfig = require("../metro.shared.js");
+
+module.exports = createMetroConfig(__dirname);
