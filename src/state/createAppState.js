@@ -1,3 +1,4 @@
+import { createCompass } from "./compass/createCompass.js";
 import { createCollection } from "./createCollection.js";
 import { createExporter } from "./createExporter.js";
 import { createNotices } from "./createNotices.js";
@@ -23,8 +24,11 @@ export function createAppState(device) {
   };
   const context = { device, ...core };
 
+  const places = createCollection(context, "places", "Saved places");
+
   return {
     ...core,
-    places: createCollection(context, "places", "Saved places"),
+    places,
+    compass: createCompass({ ...context, places }),
   };
 }

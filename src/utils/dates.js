@@ -12,6 +12,8 @@ export const formatDate = (at) => format(at, "d MMM yyyy");
 export const formatLongDay = (at) => format(at, "EEEE d MMMM");
 export const formatDateTime = (at) => format(at, "d MMM yyyy, HH:mm");
 
+export const nearestMinute = (at) => Math.round(at / MINUTE_MS) * MINUTE_MS;
+
 const twoDigits = (value) => String(value).padStart(2, "0");
 
 /** "7 h 30 min", to the nearest minute. */

@@ -28,6 +28,10 @@ export function createTiltTracker() {
     [0, 0, 0, 1],
   ];
   let lastS = null;
+  let lastSpin = null;
+
+  // A rate that drops out for a moment is better held than taken for zero.
+  const hasGyro = () => lastSpin !== null && Math.abs(lastS - lastSpin.tS) < MAX_GAP_S / 2;
 
   function spin(gyro, dtS) {
     const rate = vec3.length(gyro);
@@ -60,12 +64,12 @@ export function createTiltTracker() {
       return 0;
     lastS = sample.tS;
 
-    const hasGyro = isSound(sample.gyro);
-    if (hasGyro && dtS < Infinity) spin(sample.gyro, dtS);
+    if (isSound(sample.gyro)) lastSpin = sample;
+    if (hasGyro() && dtS < Infinity) spin(lastSpin.gyro, dtS);
     if (readOwnUp(sample, dtS)) level(up, smoothingShare(dtS, FOLLOW_S.attitude));
-    else level(sample.accel, smoothingShare(dtS, hasGyro ? FOLLOW_S.gravityWithGyro : FOLLOW_S.gravity));
+    else level(sample.accel, smoothingShare(dtS, hasGyro() ? FOLLOW_S.gravityWithGyro : FOLLOW_S.gravity));
     return dtS;
   }
 
-  return { attitude, update };
+  return { attitude, update, rateRadS: () => (hasGyro() ? vec3.length(lastSpin.gyro) : null) };
 }
