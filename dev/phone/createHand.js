@@ -1,4 +1,5 @@
 import { wrap180 } from "../../src/domain/angles.js";
+import { clamp } from "../../src/utils/numbers.js";
 
 const MOVE_S = 0.3;
 export const nowS = () => performance.now() / 1000;
@@ -11,7 +12,7 @@ export function createHand(world) {
   let startS = nowS();
 
   function poseAt(tS) {
-    const progress = Math.min(1, (tS - startS) / MOVE_S);
+    const progress = clamp((tS - startS) / MOVE_S, 0, 1);
     const eased = progress * progress * (3 - 2 * progress);
     return {
       headingDeg: from.headingDeg + wrap180(to.headingDeg - from.headingDeg) * eased + to.turnDegS * (tS - startS),

@@ -23,15 +23,15 @@ const EXAMPLES = { dd: "48.1417, 11.575 or a map link", dms: `48°08'30"N 11°34
 
 /**
  * The one field for a position, with keys for the marks that a keyboard hides. The form reads its text with
- * parseCoordinate. It shows its error or what it understood, unless it is `quiet` because the screen shows those.
+ * parseCoordinate. It shows its error, or what it understood. `children` stand beside the keys.
  */
-export default function CoordinateField({ label = "Coordinate", value, onChangeText, quiet, ...props }) {
+export default function CoordinateField({ label = "Coordinate", value, onChangeText, children, ...props }) {
   const [format] = useSetting("coordinateFormat");
   const input = useRef(null);
   // Counted from the end of the text, so that typing at the caret does not move it.
   const fromEnd = useRef({ start: 0, end: 0 });
   const [selection, setSelection] = useState(undefined);
-  const reading = quiet || !value.trim() ? null : parseCoordinate(value);
+  const reading = value.trim() ? parseCoordinate(value) : null;
 
   function insert(mark) {
     const [start, end] = [fromEnd.current.start, fromEnd.current.end].map((count) => Math.max(0, value.length - count));
@@ -67,17 +67,20 @@ export default function CoordinateField({ label = "Coordinate", value, onChangeT
         {...FIGURES_KEYBOARD}
         {...props}
       />
-      <View className="-m-px flex-row flex-wrap overflow-hidden rounded-button">
-        {Object.entries(KEYS).map(([mark, name]) => (
-          <Touchable
-            key={name}
-            label={`Insert ${name}`}
-            onPress={() => insert(mark)}
-            className="w-1/4 items-center justify-center border border-card bg-fill"
-          >
-            <Text variant="heading">{mark}</Text>
-          </Touchable>
-        ))}
+      <View className="flex-row gap-2">
+        {children}
+        <View className="flex-1 flex-row flex-wrap overflow-hidden rounded-button">
+          {Object.entries(KEYS).map(([mark, name]) => (
+            <Touchable
+              key={name}
+              label={`Insert ${name}`}
+              onPress={() => insert(mark)}
+              className="w-1/4 items-center justify-center border border-card bg-fill"
+            >
+              <Text variant="heading">{mark}</Text>
+            </Touchable>
+          ))}
+        </View>
       </View>
     </View>
   );

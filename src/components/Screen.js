@@ -1,14 +1,16 @@
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import useIsTyping from "../hooks/useIsTyping.js";
 import Dock from "./Dock.js";
 import Text from "./Text.js";
 
 /** A title, content that scrolls, and the dock. With `scroll={false}` the content lays itself out, as a list does. */
 export default function Screen({ title, dock, scroll = true, children }) {
   const insets = useSafeAreaInsets();
+  const typing = useIsTyping();
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <Text variant="title" role="heading" numberOfLines={1} className="px-5 pb-3 pt-4">
+      <Text variant="title" role="heading" numberOfLines={1} className={typing ? "hidden" : "px-5 pb-3 pt-4"}>
         {title}
       </Text>
       {scroll ? (

@@ -1,3 +1,5 @@
+import CompassScreen from "../screens/CompassScreen.js";
+import NavigateScreen from "../screens/NavigateScreen.js";
 import PlacesScreen from "../screens/PlacesScreen.js";
 
 /**
@@ -5,5 +7,14 @@ import PlacesScreen from "../screens/PlacesScreen.js";
  * `routes` holds its further screens by route name.
  */
 export const tools = [
+  {
+    id: "compass",
+    name: "Compass",
+    icon: "compass",
+    color: "action",
+    needs: ["magnetometer", "accelerometer"],
+    screen: CompassScreen,
+  },
+  { id: "navigate", name: "Navigate", icon: "navigate", color: "action", needs: ["gps"], screen: NavigateScreen },
   { id: "places", name: "Places", icon: "location", color: "action", needs: [], screen: PlacesScreen },
 ];

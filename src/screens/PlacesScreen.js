@@ -1,21 +1,15 @@
 import { useState } from "react";
-import { useStore } from "zustand";
 import BackButton from "../components/BackButton.js";
-import Button from "../components/Button.js";
 import PlaceActionsSheet from "../components/places/PlaceActionsSheet.js";
 import PlaceList from "../components/places/PlaceList.js";
-import SavePlaceSheet from "../components/places/SavePlaceSheet.js";
+import SaveHereButton from "../components/places/SaveHereButton.js";
 import PositionNotice from "../components/PositionNotice.js";
 import Row from "../components/Row.js";
 import Screen from "../components/Screen.js";
 import useGps from "../hooks/useGps.js";
-import { useAppState } from "../hooks/useServices.js";
 
 export default function PlacesScreen() {
-  const { position } = useAppState();
-  const live = useStore(position, (state) => state.signal === "live");
   const [chosen, setChosen] = useState(null);
-  const [fixToSave, setFixToSave] = useState(null);
   useGps();
 
   return (
@@ -25,14 +19,7 @@ export default function PlacesScreen() {
       dock={
         <Row>
           <BackButton />
-          <Button
-            label="Save current position"
-            icon="add"
-            tone="primary"
-            wide
-            disabled={!live}
-            onPress={() => setFixToSave(position.freshFix())}
-          />
+          <SaveHereButton icon="add" tone="primary" />
         </Row>
       }
     >
@@ -41,7 +28,6 @@ export default function PlacesScreen() {
         onPick={setChosen}
       />
       {chosen && <PlaceActionsSheet place={chosen} onClose={() => setChosen(null)} />}
-      {fixToSave && <SavePlaceSheet point={fixToSave} onClose={() => setFixToSave(null)} />}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import Button from "../Button.js";
 import ConfirmSheet from "../ConfirmSheet.js";
 import ListRow from "../ListRow.js";
 import Sheet from "../Sheet.js";
-import EditPlaceSheet from "./EditPlaceSheet.js";
+import PlaceFormSheet from "./PlaceFormSheet.js";
 
 export default function PlaceActionsSheet({ place, onClose }) {
   const { places, notices } = useAppState();
@@ -26,7 +26,16 @@ export default function PlaceActionsSheet({ place, onClose }) {
     pointCompass({ kind: "place", placeId: place.id });
   }
 
-  if (step === "edit") return <EditPlaceSheet place={place} onClose={onClose} />;
+  if (step === "edit") {
+    return (
+      <PlaceFormSheet
+        title="Edit place"
+        place={place}
+        onSave={(fields) => places.update(place.id, fields)}
+        onClose={onClose}
+      />
+    );
+  }
   if (step === "delete") {
     return (
       <ConfirmSheet

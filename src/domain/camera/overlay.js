@@ -40,6 +40,27 @@ export function pathThrough(axes, lens, lines) {
   return path || "M0 0";
 }
 
+/** Of the points at which these lines cross the view's two centre lines, the one that is furthest inside the view. */
+export function crossingInView(axes, lens, lines) {
+  "worklet";
+  let [found, least] = [lines[0][0], Infinity];
+  for (const line of lines) {
+    let from = toCamera(axes, line[0]);
+    for (let index = 1; index < line.length; index += 1) {
+      const to = toCamera(axes, line[index]);
+      const axis = from.right * to.right <= 0 ? "right" : "down";
+      const outward = Math.abs(to.right) / lens.width + Math.abs(to.down) / lens.height;
+      if (to.ahead > 0 && from[axis] * to[axis] <= 0 && outward < least) {
+        const share = from[axis] / (from[axis] - to[axis]) || 0;
+        const end = line[index];
+        [found, least] = [line[index - 1].map((part, at) => part + (end[at] - part) * share), outward];
+      }
+      from = to;
+    }
+  }
+  return found;
+}
+
 /** Where on the edge of `box` an arrow leads to a direction, with its angle clockwise from up in radians. */
 export function edgeArrow({ axes, headingDeg }, lens, direction, box) {
   "worklet";

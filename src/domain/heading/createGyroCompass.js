@@ -18,7 +18,7 @@ export function createGyroCompass(firstField, earth) {
   const newReading = () => ({ field: [0, 0, 0], count: 0, dtS: 0, missedDeg2: 0, peakDegS: 0 });
   let reading = newReading();
   let dissentDeg = 0;
-  let fixed = false;
+  let [provisional, fixed] = [true, false];
   let north, isRefuted;
 
   function startFrom(field) {
@@ -38,7 +38,10 @@ export function createGyroCompass(firstField, earth) {
       vec3.lerp(reading.field, reading.field, field, 1 / reading.count);
       if (reading.dtS < READING_S) return;
 
-      north.update(reading);
+      // The start was a single noisy sample, there only to have something to show.
+      if (provisional && !fixed) startFrom(reading.field);
+      else north.update(reading);
+      provisional = false;
       const gapDeg = Math.abs(wrap180(northOfDeg(reading.field) - north.northDeg()));
       dissentDeg += (Math.min(gapDeg, DISSENT.mostDeg) - dissentDeg) * smoothingShare(reading.dtS, DISSENT.memoryS);
       if (!fixed && isRefuted(reading, gapDeg)) startFrom(reading.field);

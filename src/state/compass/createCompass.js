@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { createAim } from "./createAim.js";
 import { createHeading } from "./createHeading.js";
-import { createSite } from "./createSite.js";
+import { createSite, selectDeclinationDeg } from "./createSite.js";
 
 const UNSET = { target: null, pickedMs: null, planPlaceId: null, coordinateText: "" };
 
@@ -15,16 +15,26 @@ export function createCompass(context) {
   const choices = createStore(() => UNSET);
   const site = createSite({ ...context, choices });
 
+  const heading = createHeading({ ...context, site });
+
+  /** The compass turns to it at once, and keeps working even if the choice cannot be stored. */
+  function chooseTarget(target) {
+    choices.setState({ target });
+    return settings.set("target", target).then(notices.report);
+  }
+
   return {
     ...choices,
     site,
-    heading: createHeading({ ...context, site }),
+    heading,
     aim: createAim({ ...context, choices, site }),
 
-    /** The compass turns to it at once, and keeps working even if the choice cannot be stored. */
-    chooseTarget(target) {
-      choices.setState({ target });
-      return settings.set("target", target).then(notices.report);
+    chooseTarget,
+    /** Kept as a magnetic bearing, so that the line does not jump when the first position arrives. */
+    lockBearing() {
+      const pointing = heading.now();
+      if (pointing)
+        chooseTarget({ kind: "bearing", magneticDeg: pointing.headingDeg - selectDeclinationDeg(site.getState()) });
     },
     /** Null returns to the present. */
     pickTime: (pickedMs) => choices.setState({ pickedMs }),

@@ -1,0 +1,14 @@
+import { joinClasses } from "../../../utils/joinClasses.js";
+import Text from "../../Text.js";
+
+/** A small label that reads over any picture. */
+export default function ChalkText({ className, ...props }) {
+  return (
+    <Text
+      variant="label"
+      numberOfLines={1}
+      className={joinClasses("overflow-hidden rounded-md bg-black/55 px-1 text-white", className)}
+      {...props}
+    />
+  );
+}

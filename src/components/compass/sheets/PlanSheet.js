@@ -1,0 +1,29 @@
+import { useSite } from "../../../hooks/compass/useCompassStores.js";
+import { useAppState } from "../../../hooks/useServices.js";
+import Button from "../../Button.js";
+import PlacePickerSheet from "../../places/PlacePickerSheet.js";
+
+export default function PlanSheet({ onOpen, onClose }) {
+  const { compass } = useAppState();
+  const selectedId = useSite((site) => site.planPlace?.id);
+
+  function planFromHere() {
+    compass.planFrom(null);
+    onClose();
+  }
+
+  return (
+    <PlacePickerSheet
+      title="Plan from a saved place"
+      selectedId={selectedId}
+      onPick={({ id }) => compass.planFrom(id)}
+      onClose={onClose}
+    >
+      {selectedId ? (
+        <Button label="Plan from here" tone="accent" wide onPress={planFromHere} />
+      ) : (
+        <Button label="Add a place" tone="accent" wide onPress={() => onOpen("newPlan")} />
+      )}
+    </PlacePickerSheet>
+  );
+}

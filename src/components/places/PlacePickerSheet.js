@@ -1,0 +1,29 @@
+import Button from "../Button.js";
+import Sheet from "../Sheet.js";
+import PlaceList from "./PlaceList.js";
+
+/** Chooses one saved place, and closes. `children` are further buttons beside Close. */
+export default function PlacePickerSheet({ title, selectedId, onPick, onClose, children }) {
+  return (
+    <Sheet
+      title={title}
+      scroll={false}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label="Close" className="grow" onPress={onClose} />
+          {children}
+        </>
+      }
+    >
+      <PlaceList
+        inset
+        selectedId={selectedId}
+        onPick={(place) => {
+          onClose();
+          onPick(place);
+        }}
+      />
+    </Sheet>
+  );
+}

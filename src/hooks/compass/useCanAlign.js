@@ -1,0 +1,8 @@
+import useIsMissing from "../useIsMissing.js";
+import { useSite } from "./useCompassStores.js";
+
+/** Align needs the phone's real position to know a bearing, and a gyroscope to hold it. */
+export default function useCanAlign() {
+  const located = useSite((site) => site.here !== null);
+  return !useIsMissing("gyroscope") && located;
+}
