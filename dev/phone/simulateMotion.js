@@ -13,7 +13,7 @@ export function simulateMotion({ world, hand, device: { sensors, clock } }) {
   const earthField = () => fieldVector(localField(world.getState(), new Date(clock.now())));
   let earth = earthField();
   let playing = null;
-let sampledS = nowS();
+  let sampledS = nowS();
   world.subscribe(() => (earth = earthField()));
 
   // Real sensors keep sampling while JavaScript is busy, and their samples then arrive in a burst.

@@ -36,7 +36,7 @@ export default function CompassDock({ inCamera, onToggleView, onOpen }) {
           className="flex-1 flex-row items-center gap-1.5 rounded-button bg-fill px-2"
         >
           <Icon name={icon} color={color} size={20} />
-          <Text variant="label" numberOfLines={2} className="flex-1">
+          <Text variant="label" numberOfLines={2} className="w-0 flex-1">
             {name}
           </Text>
           {short ? null : <Icon name="chevron-up" color="secondary" size={18} />}

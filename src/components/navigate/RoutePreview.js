@@ -17,9 +17,10 @@ export default function RoutePreview() {
   const [units] = useSetting("units");
   const north = useNorth();
   const fix = useStore(useAppState().position, (position) => position.fix);
-  const { point } = useTypedCoordinate();
-  if (!point || !fix)
+  const { text, point } = useTypedCoordinate();
+  if (!text)
     return <EmptyState icon="navigate" title="Where to?" text="Type a coordinate, or paste one or a map link." />;
+  if (!point || !fix) return null;
 
   return (
     <View className="grow justify-center gap-3">

@@ -35,4 +35,6 @@ function IosPicker({ value, mode, minimumDate, maximumDate, inSheet }) {
   return inSheet(<DateTimePicker mode={mode} {...shared} {...look} />, date);
 }
 
-export const datePicker = { Picker: Platform.OS === "android" ? AndroidPicker : IosPicker };
+const Picker = (props) => (Platform.OS === "android" ? <AndroidPicker {...props} /> : <IosPicker {...props} />);
+
+export const datePicker = { Picker };

@@ -31,6 +31,9 @@ const VIEWS = [
 // The view of a route lies between its ends, and geo:0,0 only introduces a search.
 const VIEW_MISLEADS = /\/dir\/|\/directions|[?&](daddr|destination)=|^geo: ?0(\.0+)?,0(\.0+)?\?/;
 
+// As against the name or address that the same parameter may hold.
+const looksLikePair = (text) => /\d[^\d.-].*\d/.test(text) && /[.,°]/.test(text) && !/[a-df-mo-rt-vx-z]/.test(text);
+
 function decode(text) {
   try {
     return decodeURIComponent(text.replaceAll("+", " "));
@@ -58,7 +61,7 @@ export function parseLink(rawLink, parseText) {
     ? []
     : [namedPair(link, "lat|latitude", "lon|lng|longitude"), ...VIEWS.map(extract)];
   const piece = [namedPair(link, "mlat", "mlon"), ...PINS.map(extract), ...views].find(
-    (candidate) => candidate && /\d[^\d.-].*\d/.test(candidate) && !/[a-df-mo-rt-vx-z]/.test(candidate),
+    (candidate) => candidate && looksLikePair(candidate),
   );
   if (!piece) return { error: "This link holds no coordinates. Drop a pin in the map app and copy that instead." };
   // In a link, a comma is never a decimal comma.

@@ -21,7 +21,9 @@ function Stroke({ path, ...look }) {
 /** Slides along its path to stay near the reticle, and so shows wherever the path does. */
 function PathName({ pose, lens, day }) {
   const lines = linesOf(day);
-  const placed = useAnimatedStyle(() => anchoredAt(crossingInView(pose.get().axes, lens, lines), pose.get().axes, lens, 60));
+  const placed = useAnimatedStyle(() =>
+    anchoredAt(crossingInView(pose.get().axes, lens, lines), pose.get().axes, lens, 60),
+  );
   return (
     <Animated.View testID={`solstice-${new Date(day.fromMs).getMonth() + 1}`} style={[centredBox(72, 104), placed]}>
       <ChalkText className="absolute top-0">{formatDayMonth(day.fromMs)}</ChalkText>

@@ -1,0 +1,74 @@
+import { cardinalPoint, wholeDegrees, wrap180 } from "../../../src/domain/angles.js";
+import { findReference, measureAlignment } from "../../../src/domain/heading/alignment.js";
+import { hasArrived, isArrivalUnsure } from "../../../src/domain/heading/guidance.js";
+import { pointingOf } from "../../../src/domain/heading/pointing.js";
+import { attitudeOf } from "../../fakes/physics.js";
+
+test.each([
+  [0, 0],
+  [45, 0],
+  [89, 0],
+  [90, 0],
+  [91, 0],
+  [120, 0],
+  [170, 0],
+  [90, 10],
+  [120, -30],
+])("faces 090° at %i° of tilt and %i° of roll", (tiltDeg, rollDeg) => {
+  expect(pointingOf(attitudeOf({ headingDeg: 90, tiltDeg, rollDeg }), 0).headingDeg).toBeCloseTo(90, 5);
+});
+
+test("an easterly declination is added to a magnetic heading", () => {
+  expect(pointingOf(attitudeOf({ headingDeg: 85.2 }), 14.8).headingDeg).toBeCloseTo(100, 5);
+});
+
+test("figures wrap at north, and turns go the short way", () => {
+  expect([359 + 4, 5 - 14, 359.6].map(wholeDegrees)).toEqual([3, 351, 0]);
+  expect(wrap180(1 - 359)).toBe(2);
+  expect([359.6, 71, 224].map(cardinalPoint)).toEqual(["N", "E", "SW"]);
+});
+
+test("arrival begins at 10 m and does not flicker on a wandering fix", () => {
+  let arrived = false;
+  expect([12, 10.1, 10, 11, 9, 13, 20].map((distanceM) => (arrived = hasArrived(distanceM, arrived)))).toEqual([
+    false,
+    false,
+    true,
+    true,
+    true,
+    true,
+    false,
+  ]);
+  expect([isArrivalUnsure(5, 4), isArrivalUnsure(5, 30), isArrivalUnsure(5, null), isArrivalUnsure(500, 30)]).toEqual([
+    false,
+    true,
+    true,
+    false,
+  ]);
+});
+
+describe("Align", () => {
+  const munich = { lat: 48.14, lon: 11.58, accuracyM: 4 };
+  // By astronomy-engine the sun then bears 270°, 32.3° high.
+  const evening = Date.parse("2027-06-21T17:44:00+02:00");
+
+  test("measures the error from the sun and from its shadow", () => {
+    const onSun = { sight: { azimuthDeg: 250, altitudeDeg: 32 } };
+    const alongShadow = { headingDeg: 100, sight: { altitudeDeg: -89 } };
+    expect(measureAlignment({ kind: "sun" }, munich, evening, onSun).errorDeg).toBeCloseTo(20, 0);
+    expect(measureAlignment({ kind: "shadow" }, munich, evening, alongShadow).errorDeg).toBeCloseTo(-10, 0);
+    expect(measureAlignment({ kind: "sun" }, munich, evening, alongShadow).error).toMatch("not on the sun");
+    expect(measureAlignment({ kind: "shadow" }, munich, evening, onSun).error).toMatch("flat");
+  });
+
+  test("refuses a body that is down or overhead, and a place too close for the fix", () => {
+    const place = (northM) => ({ kind: "place", place: { lat: 48.14 + northM / 111_195, lon: 11.58 } });
+    expect(findReference({ kind: "sun" }, munich, Date.parse("2027-06-21T23:00Z")).error).toMatch("below the horizon");
+    expect(findReference({ kind: "shadow" }, { lat: 23.4, lon: 0 }, Date.parse("2027-06-21T12:00Z")).error).toMatch(
+      "overhead",
+    );
+    expect(findReference(place(30), munich, evening).error).toMatch("too close");
+    expect(findReference(place(500), { ...munich, accuracyM: null }, evening).error).toMatch("too close");
+    expect(findReference(place(500), munich, evening).azimuthDeg).toBeCloseTo(0);
+  });
+});
