@@ -4,7 +4,9 @@ import App from "./App.js";
 import { camera } from "./src/device/adapters/camera.js";
 import { datePicker } from "./src/device/adapters/datePicker.js";
 import { files } from "./src/device/adapters/files.js";
+import { geofence } from "./src/device/adapters/geofence.js";
 import { haptics } from "./src/device/adapters/haptics.js";
+import { notifier } from "./src/device/adapters/notifier.js";
 import { permissions } from "./src/device/adapters/permissions.js";
 import { sensors } from "./src/device/adapters/sensors.js";
 import { store } from "./src/device/adapters/store.js";
@@ -17,16 +19,19 @@ const device = {
   datePicker,
   display,
   files,
+  geofence,
   haptics,
   ids,
   lifecycle,
   messages,
+  notifier,
   permissions,
   region,
   sensors,
   store,
 };
 const state = createAppState(device);
+state.reminder.registerHandlers();
 
 registerRootComponent(function Thumbrule() {
   return <App device={device} state={state} />;

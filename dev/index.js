@@ -9,6 +9,7 @@ import Workbench from "./Workbench.js";
 
 const phone = createSimulatedPhone();
 const state = createAppState(phone.device);
+state.reminder.registerHandlers();
 const bare = new URLSearchParams(location.search).get("bare");
 window.phone = phone;
 

@@ -1,4 +1,5 @@
 import { Check, CheckList, Choice, Degrees, PhoneContext, Section, Slider } from "./controls.js";
+import Notifications from "./Notifications.js";
 import Outbox from "./Outbox.js";
 import RecordingPlayer from "./RecordingPlayer.js";
 
@@ -55,6 +56,7 @@ export default function Panel({ phone }) {
             <Check name="failFiles" label="Exports fail" />
           </Section>
           <RecordingPlayer phone={phone} />
+          <Notifications phone={phone} />
           <Outbox phone={phone} />
         </div>
       </aside>

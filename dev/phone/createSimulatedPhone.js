@@ -8,6 +8,7 @@ import { createHand } from "./createHand.js";
 import { createWorld } from "./createWorld.js";
 import { simulateGps } from "./simulateGps.js";
 import { simulateMotion } from "./simulateMotion.js";
+import { simulateReminders } from "./simulateReminders.js";
 import { simulateSystem } from "./simulateSystem.js";
 
 /** The test stand-ins, driven by a simulated world. The dev page exposes it as `window.phone`. */
@@ -32,5 +33,6 @@ export function createSimulatedPhone() {
   device.datePicker = { Picker: BrowserDatePicker };
   simulateSystem(phone);
   simulateGps(phone);
+  simulateReminders(phone);
   return { ...phone, ...simulateMotion(phone) };
 }

@@ -26,6 +26,8 @@ const DEFAULTS = {
   failReads: false,
   failWrites: false,
   failFiles: false,
+  fence: null,
+  notifications: [],
   asked: [],
   denied: [],
   missing: [],

@@ -1,4 +1,4 @@
-import { Text as NativeText } from "react-native";
+import { StyleSheet, Text as NativeText } from "react-native";
 import { joinClasses } from "../utils/joinClasses.js";
 import { typeScale } from "../utils/theme.js";
 
@@ -18,7 +18,8 @@ export default function Text({ variant = "body", className, style, ...props }) {
   return (
     <NativeText
       className={joinClasses(VARIANTS[variant], className)}
-      style={[TABULAR, style]}
+      // In a browser NativeWind pushes the classes into a style array, so a memoised one would keep the old ones.
+      style={StyleSheet.flatten([TABULAR, style])}
       maxFontSizeMultiplier={typeScale[variant].maxScale}
       {...props}
     />

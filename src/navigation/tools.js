@@ -1,5 +1,7 @@
 import CompassScreen from "../screens/CompassScreen.js";
 import NavigateScreen from "../screens/NavigateScreen.js";
+import JobScreen from "../screens/JobScreen.js";
+import JobsScreen from "../screens/JobsScreen.js";
 import PlacesScreen from "../screens/PlacesScreen.js";
 
 /**
@@ -17,4 +19,5 @@ export const tools = [
   },
   { id: "navigate", name: "Navigate", icon: "navigate", color: "action", needs: ["gps"], screen: NavigateScreen },
   { id: "places", name: "Places", icon: "location", color: "action", needs: [], screen: PlacesScreen },
+  { id: "jobs", name: "Jobs", icon: "time", color: "moon", needs: [], screen: JobsScreen, routes: { job: JobScreen } },
 ];

@@ -2,6 +2,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Button from "../components/Button.js";
 import ToolGrid from "../components/home/ToolGrid.js";
+import RunningTimerCard from "../components/jobs/RunningTimerCard.js";
 import Row from "../components/Row.js";
 import Text from "../components/Text.js";
 import useNow from "../hooks/useNow.js";
@@ -27,6 +28,7 @@ export default function HomeScreen({ navigation, tools }) {
           </View>
           <Button label="All tools" icon="menu" iconOnly className="bg-card" onPress={() => navigation.openDrawer()} />
         </Row>
+        <RunningTimerCard />
       </ScrollView>
       <ToolGrid tools={listed} onOpen={(id) => navigation.navigate(id)} />
     </View>

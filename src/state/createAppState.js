@@ -1,10 +1,12 @@
 import { createCompass } from "./compass/createCompass.js";
 import { createCollection } from "./createCollection.js";
 import { createExporter } from "./createExporter.js";
+import { createJobs } from "./createJobs.js";
 import { createNotices } from "./createNotices.js";
 import { createPermissions } from "./createPermissions.js";
 import { createPhoneStatus } from "./createPhoneStatus.js";
 import { createPosition } from "./createPosition.js";
+import { createReminder } from "./createReminder.js";
 import { createSettings } from "./createSettings.js";
 
 /**
@@ -23,6 +25,7 @@ export function createAppState(device) {
     exporter: createExporter({ device }),
   };
   const context = { device, ...core };
+  const jobs = createJobs(context);
 
   const places = createCollection(context, "places", "Saved places");
 
@@ -30,5 +33,8 @@ export function createAppState(device) {
     ...core,
     places,
     compass: createCompass({ ...context, places }),
+    places: createCollection(context, "places", "Saved places"),
+    jobs,
+    reminder: createReminder({ ...context, jobs }),
   };
 }

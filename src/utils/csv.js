@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-// Papa's own pattern misses a cell of several lines.
+// Papa's own escaping misses a cell of several lines, and turns a negative number with a decimal comma into text.
 const FORMULA_START = /^[=+\-@\t\r]/;
 
 /**
@@ -8,11 +8,12 @@ const FORMULA_START = /^[=+\-@\t\r]/;
  * Numbers take that separator. Strings stay text, even if they look like a formula.
  */
 export function formatCsv(rows, decimalSeparator) {
-  const comma = decimalSeparator === ",";
-  // Papa escapes only strings, so a negative number goes in as an object.
-  const withComma = (cell) => (typeof cell === "number" ? { toString: () => String(cell).replace(".", ",") } : cell);
-  const cells = comma ? rows.map((row) => row.map(withComma)) : rows;
-  return rows.length
-    ? `${Papa.unparse(cells, { delimiter: comma ? ";" : ",", escapeFormulae: FORMULA_START })}\r\n`
-    : "";
+  function formatCell(cell) {
+    if (typeof cell === "number") return decimalSeparator === "," ? String(cell).replace(".", ",") : cell;
+    return typeof cell === "string" ? cell.replace(FORMULA_START, "'$&") : cell;
+  }
+
+  const cells = rows.map((row) => row.map(formatCell));
+  const options = { delimiter: decimalSeparator === "," ? ";" : ",", quotes: (cell) => cell[0] === "'" };
+  return rows.length ? `${Papa.unparse(cells, options)}\r\n` : "";
 }

@@ -1,7 +1,9 @@
 import { createStore } from "../../src/device/createStore.js";
 import { createFakeCamera } from "./createFakeCamera.js";
 import { createFakeFiles } from "./createFakeFiles.js";
+import { createFakeGeofence } from "./createFakeGeofence.js";
 import { createFakeKeyValues } from "./createFakeKeyValues.js";
+import { createFakeNotifier } from "./createFakeNotifier.js";
 import { createFakePermissions } from "./createFakePermissions.js";
 import { createFakeSensors } from "./createFakeSensors.js";
 import { createFakeSystem } from "./createFakeSystem.js";
@@ -19,6 +21,8 @@ export function createFakeDevice({ keyValues = createFakeKeyValues() } = {}) {
     permissions: createFakePermissions(),
     camera: createFakeCamera(),
     files: createFakeFiles(),
+    geofence: createFakeGeofence(),
+    notifier: createFakeNotifier(),
     datePicker: { Picker: ({ value, inSheet }) => inSheet(null, value) },
   };
 }
