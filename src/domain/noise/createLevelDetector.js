@@ -12,16 +12,16 @@ const GAP = { dbfs: null, clipped: false };
  * they complete. `dbfs` is the A-weighted RMS level, or null where the stream was muted.
  */
 export function createLevelDetector(sampleRateHz) {
-  const window = new Float32Array(Math.round(sampleRateHz / LEVELS_PER_S));
+  const block = new Float32Array(Math.round(sampleRateHz / LEVELS_PER_S));
   const edgeLength = Math.round(sampleRateHz * MUTED_EDGE_S);
-  const edges = [window.subarray(0, edgeLength), window.subarray(-edgeLength)];
+  const edges = [block.subarray(0, edgeLength), block.subarray(-edgeLength)];
   let weigh = createAWeighting(sampleRateHz);
   let filled = 0;
 
   function measure() {
-    // Muting starts and ends inside a window, and a half-muted one would pass for a quieter sound.
+    // Muting starts and ends inside a block, and a half-muted one would pass for a quieter sound.
     if (edges.some((edge) => edge.every((sample) => sample === 0))) return GAP;
-    const { meanSquare, peak } = weigh(window);
+    const { meanSquare, peak } = weigh(block);
     // One sample that is not a number would stay in the filter for good.
     if (!Number.isFinite(meanSquare)) weigh = createAWeighting(sampleRateHz);
     const dbfs = 10 * Math.log10(meanSquare);
@@ -31,10 +31,10 @@ export function createLevelDetector(sampleRateHz) {
   return (samples) => {
     const levels = [];
     for (let used = 0; used < samples.length;) {
-      const piece = samples.subarray(used, used + window.length - filled);
-      window.set(piece, filled);
+      const piece = samples.subarray(used, used + block.length - filled);
+      block.set(piece, filled);
       used += piece.length;
-      filled = (filled + piece.length) % window.length;
+      filled = (filled + piece.length) % block.length;
       if (filled > 0) break;
       levels.push(measure());
     }
