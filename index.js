@@ -7,6 +7,7 @@ import { files } from "./src/device/adapters/files.js";
 import { geofence } from "./src/device/adapters/geofence.js";
 import { haptics } from "./src/device/adapters/haptics.js";
 import { notifier } from "./src/device/adapters/notifier.js";
+import { meter } from "./src/device/adapters/meter.js";
 import { permissions } from "./src/device/adapters/permissions.js";
 import { sensors } from "./src/device/adapters/sensors.js";
 import { store } from "./src/device/adapters/store.js";
@@ -25,6 +26,7 @@ const device = {
   lifecycle,
   messages,
   notifier,
+  meter,
   permissions,
   region,
   sensors,

@@ -43,6 +43,7 @@ export default function Panel({ phone }) {
             <Slider name="fontScale" label="Type size" unit="×" min={1} max={2} step={0.1} />
             <Choice name="regionCode" label="Region" options={["GB", "DE", "US"]} />
             <Check name="foreground" label="App in the foreground" />
+            <Check name="onCall" label="A call has the microphone" />
           </Section>
           <Section title="Deny a permission">
             <CheckList name="denied" options={PERMISSIONS} />

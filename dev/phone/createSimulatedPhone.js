@@ -5,6 +5,7 @@ import { createSimulatedCamera } from "../camera/createSimulatedCamera.js";
 import BrowserDatePicker from "./BrowserDatePicker.js";
 import { BrowserDisk } from "./BrowserDisk.js";
 import { createHand } from "./createHand.js";
+import { createSimulatedMeter } from "./createSimulatedMeter.js";
 import { createWorld } from "./createWorld.js";
 import { simulateGps } from "./simulateGps.js";
 import { simulateMotion } from "./simulateMotion.js";
@@ -30,6 +31,7 @@ export function createSimulatedPhone() {
   };
 
   device.camera = createSimulatedCamera(phone);
+  device.meter = createSimulatedMeter(phone);
   device.datePicker = { Picker: BrowserDatePicker };
   simulateSystem(phone);
   simulateGps(phone);

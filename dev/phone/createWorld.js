@@ -19,6 +19,7 @@ const DEFAULTS = {
   needsFigureEight: false,
   noisy: true,
   soundDb: 45,
+  onCall: false,
   clockOffsetMs: 0,
   foreground: true,
   fontScale: 1,

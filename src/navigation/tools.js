@@ -2,6 +2,8 @@ import CompassScreen from "../screens/CompassScreen.js";
 import NavigateScreen from "../screens/NavigateScreen.js";
 import JobScreen from "../screens/JobScreen.js";
 import JobsScreen from "../screens/JobsScreen.js";
+import NoiseLogsScreen from "../screens/NoiseLogsScreen.js";
+import NoiseScreen from "../screens/NoiseScreen.js";
 import PlacesScreen from "../screens/PlacesScreen.js";
 
 /**
@@ -20,4 +22,13 @@ export const tools = [
   { id: "navigate", name: "Navigate", icon: "navigate", color: "action", needs: ["gps"], screen: NavigateScreen },
   { id: "places", name: "Places", icon: "location", color: "action", needs: [], screen: PlacesScreen },
   { id: "jobs", name: "Jobs", icon: "time", color: "moon", needs: [], screen: JobsScreen, routes: { job: JobScreen } },
+  {
+    id: "noise",
+    name: "Noise meter",
+    icon: "pulse",
+    color: "moon",
+    needs: ["microphone"],
+    screen: NoiseScreen,
+    routes: { noiseLogs: NoiseLogsScreen },
+  },
 ];

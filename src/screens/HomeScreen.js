@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Button from "../components/Button.js";
 import ToolGrid from "../components/home/ToolGrid.js";
 import RunningTimerCard from "../components/jobs/RunningTimerCard.js";
+import RunningLogRow from "../components/noise/RunningLogRow.js";
 import Row from "../components/Row.js";
 import Text from "../components/Text.js";
 import useNow from "../hooks/useNow.js";
@@ -29,6 +30,7 @@ export default function HomeScreen({ navigation, tools }) {
           <Button label="All tools" icon="menu" iconOnly className="bg-card" onPress={() => navigation.openDrawer()} />
         </Row>
         <RunningTimerCard />
+        <RunningLogRow />
       </ScrollView>
       <ToolGrid tools={listed} onOpen={(id) => navigation.navigate(id)} />
     </View>

@@ -8,6 +8,7 @@ import { createPhoneStatus } from "./createPhoneStatus.js";
 import { createPosition } from "./createPosition.js";
 import { createReminder } from "./createReminder.js";
 import { createSettings } from "./createSettings.js";
+import { createNoise } from "./noise/createNoise.js";
 
 /**
  * Builds every store, once, for the screens and the background handlers alike. It reads nothing and starts no sensor.
@@ -33,8 +34,8 @@ export function createAppState(device) {
     ...core,
     places,
     compass: createCompass({ ...context, places }),
-    places: createCollection(context, "places", "Saved places"),
     jobs,
     reminder: createReminder({ ...context, jobs }),
+    noise: createNoise(context),
   };
 }

@@ -9,6 +9,8 @@ const DEFAULTS = {
   coordinateFormat: "dd",
   target: { kind: "north" },
   focalLengthMm: null,
+  noiseThresholdDb: 85,
+  noiseOffsetDb: 0,
 };
 
 /** A setting's value: the stored one, else its default, else undefined. */

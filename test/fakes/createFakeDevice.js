@@ -4,6 +4,7 @@ import { createFakeFiles } from "./createFakeFiles.js";
 import { createFakeGeofence } from "./createFakeGeofence.js";
 import { createFakeKeyValues } from "./createFakeKeyValues.js";
 import { createFakeNotifier } from "./createFakeNotifier.js";
+import { createFakeMeter } from "./createFakeMeter.js";
 import { createFakePermissions } from "./createFakePermissions.js";
 import { createFakeSensors } from "./createFakeSensors.js";
 import { createFakeSystem } from "./createFakeSystem.js";
@@ -20,6 +21,7 @@ export function createFakeDevice({ keyValues = createFakeKeyValues() } = {}) {
     sensors: createFakeSensors(),
     permissions: createFakePermissions(),
     camera: createFakeCamera(),
+    meter: createFakeMeter(),
     files: createFakeFiles(),
     geofence: createFakeGeofence(),
     notifier: createFakeNotifier(),
