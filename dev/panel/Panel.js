@@ -55,6 +55,7 @@ export default function Panel({ phone }) {
             <Check name="failReads" label="Reads fail" />
             <Check name="failWrites" label="Writes fail" />
             <Check name="failFiles" label="Exports fail" />
+            <button onClick={() => phone.addSamples(1).then(() => location.reload())}>Load sample data</button>
           </Section>
           <RecordingPlayer phone={phone} />
           <Notifications phone={phone} />

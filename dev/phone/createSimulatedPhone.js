@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { createFakeDevice } from "../../test/fakes/createFakeDevice.js";
 import { createFakeKeyValues } from "../../test/fakes/createFakeKeyValues.js";
 import { createSimulatedCamera } from "../camera/createSimulatedCamera.js";
+import { addSamples } from "../samples/addSamples.js";
 import BrowserDatePicker from "./BrowserDatePicker.js";
 import { BrowserDisk } from "./BrowserDisk.js";
 import { createHand } from "./createHand.js";
@@ -26,6 +27,7 @@ export function createSimulatedPhone() {
     hand: createHand(world),
     post: (item) => outbox.setState(({ items }) => ({ items: [item, ...items] })),
     set: ({ now, ...rest }) => world.setState(now ? { ...rest, clockOffsetMs: Date.parse(now) - Date.now() } : rest),
+    addSamples: (scale) => addSamples(device, scale),
     /** Names everything that the app has switched on. */
     running: () => Object.values(device).flatMap((part) => part.running?.() ?? []),
   };

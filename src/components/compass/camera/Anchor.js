@@ -4,7 +4,7 @@ import { project } from "../../../domain/camera/projection.js";
 import { toVector } from "../../../domain/directions.js";
 
 // Always the same object, so that a hidden anchor costs no update.
-export const HIDDEN = { opacity: 0, transform: [{ scale: 0 }] };
+export const HIDDEN = { display: "none" };
 
 /** A box of this size whose middle is the top left of the view, until a transform moves it. */
 export const centredBox = (width, height) => ({
@@ -20,7 +20,7 @@ export const centredBox = (width, height) => ({
 
 export function placedAt({ x, y }, angle) {
   "worklet";
-  return { opacity: 1, transform: [{ translateX: x }, { translateY: y }, { rotate: `${angle.toFixed(4)}rad` }] };
+  return { display: "flex", transform: [{ translateX: x }, { translateY: y }, { rotate: `${angle.toFixed(4)}rad` }] };
 }
 
 /** The style that holds a box on a vector, level with the horizon, while any of it can be on screen. */

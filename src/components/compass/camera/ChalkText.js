@@ -6,8 +6,8 @@ export default function ChalkText({ className, ...props }) {
   return (
     <Text
       variant="label"
-      numberOfLines={1}
-      className={joinClasses("overflow-hidden rounded-md bg-black/55 px-1 text-white", className)}
+
+      className={joinClasses("rounded-md bg-black/55 px-1 text-white", className)}
       {...props}
     />
   );
