@@ -5,8 +5,6 @@ import { createQueue } from "../../utils/createQueue.js";
 import { clamp } from "../../utils/numbers.js";
 
 const CAPTURE_TIMEOUT_MS = 10_000;
-// iOS throws when captures overlap.
-const enqueue = createQueue();
 
 // With M the lens's largest factor, which is not exposed, Android magnifies by max(1, zoom × M) and iOS by M ** zoom.
 // Android's curve starts at 1/4 so that it has no dead zone on any lens with M of 4 or more.
@@ -34,6 +32,8 @@ function capture(view) {
 
 function Preview({ style, torch, zoom, onSession }) {
   const view = useRef(null);
+  // iOS throws when captures overlap. Each preview has its own queue, since Android abandons a capture on unmount.
+  const [enqueue] = useState(createQueue);
   const [openings, setOpenings] = useState(0);
   const close = useEffectEvent(() => onSession(null));
   useEffect(() => () => close(), []);
