@@ -1,5 +1,6 @@
 import { Check, CheckList, Choice, Degrees, PhoneContext, Section, Slider } from "./controls.js";
 import Notifications from "./Notifications.js";
+import Gallery from "./Gallery.js";
 import Outbox from "./Outbox.js";
 import RecordingPlayer from "./RecordingPlayer.js";
 
@@ -59,6 +60,7 @@ export default function Panel({ phone }) {
           </Section>
           <RecordingPlayer phone={phone} />
           <Notifications phone={phone} />
+          <Gallery phone={phone} />
           <Outbox phone={phone} />
         </div>
       </aside>

@@ -3,6 +3,7 @@ import { createFakeDevice } from "../../test/fakes/createFakeDevice.js";
 import { createFakeKeyValues } from "../../test/fakes/createFakeKeyValues.js";
 import { createSimulatedCamera } from "../camera/createSimulatedCamera.js";
 import { addSamples } from "../samples/addSamples.js";
+import { simulatePhotos } from "../photos/simulatePhotos.js";
 import BrowserDatePicker from "./BrowserDatePicker.js";
 import { BrowserDisk } from "./BrowserDisk.js";
 import { createHand } from "./createHand.js";
@@ -38,5 +39,6 @@ export function createSimulatedPhone() {
   simulateSystem(phone);
   simulateGps(phone);
   simulateReminders(phone);
+  simulatePhotos(phone);
   return { ...phone, ...simulateMotion(phone) };
 }

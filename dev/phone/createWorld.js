@@ -29,6 +29,8 @@ const DEFAULTS = {
   failFiles: false,
   fence: null,
   notifications: [],
+  failGallery: false,
+  failWatermarks: false,
   asked: [],
   denied: [],
   missing: [],

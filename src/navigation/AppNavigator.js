@@ -1,6 +1,7 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import NoticeStack from "../components/NoticeStack.js";
+import WatermarkStage from "../components/photo/WatermarkStage.js";
 import useColors from "../hooks/useColors.js";
 import ToolDrawer from "./ToolDrawer.js";
 import ToolStack from "./ToolStack.js";
@@ -28,6 +29,7 @@ export default function AppNavigator() {
         <Drawer.Screen name="tools" component={ToolStack} />
       </Drawer.Navigator>
       <NoticeStack />
+      <WatermarkStage />
     </NavigationContainer>
   );
 }

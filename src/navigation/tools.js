@@ -4,6 +4,8 @@ import JobScreen from "../screens/JobScreen.js";
 import JobsScreen from "../screens/JobsScreen.js";
 import NoiseLogsScreen from "../screens/NoiseLogsScreen.js";
 import NoiseScreen from "../screens/NoiseScreen.js";
+import LightScreen from "../screens/LightScreen.js";
+import MagnifierScreen from "../screens/MagnifierScreen.js";
 import PlacesScreen from "../screens/PlacesScreen.js";
 
 /**
@@ -31,4 +33,6 @@ export const tools = [
     screen: NoiseScreen,
     routes: { noiseLogs: NoiseLogsScreen },
   },
+  { id: "light", name: "Light & Photo", icon: "flashlight", color: "sun-ink", needs: ["camera"], screen: LightScreen },
+  { id: "magnifier", name: "Magnifier", icon: "search", color: "sun-ink", needs: ["camera"], screen: MagnifierScreen },
 ];

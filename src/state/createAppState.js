@@ -5,6 +5,7 @@ import { createJobs } from "./createJobs.js";
 import { createNotices } from "./createNotices.js";
 import { createPermissions } from "./createPermissions.js";
 import { createPhoneStatus } from "./createPhoneStatus.js";
+import { createPhotos } from "./createPhotos.js";
 import { createPosition } from "./createPosition.js";
 import { createReminder } from "./createReminder.js";
 import { createSettings } from "./createSettings.js";
@@ -37,5 +38,6 @@ export function createAppState(device) {
     jobs,
     reminder: createReminder({ ...context, jobs }),
     noise: createNoise(context),
+    photos: createPhotos(context),
   };
 }

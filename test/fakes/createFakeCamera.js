@@ -3,10 +3,13 @@ import { View } from "react-native";
 
 const STILL = { uri: "file:///cache/Camera/still.jpg", width: 3000, height: 4000 };
 
-/** A camera that is ready at once, or fails to start while `broken`. The simulated phone supplies the picture. */
+/**
+ * A camera that is ready at once, or fails to start while `broken`. The simulated phone supplies the picture, unless
+ * a test sets a `still` of its own.
+ */
 export function createFakeCamera({ Picture = () => null, photograph = async () => STILL } = {}) {
   let mounted = 0;
-  const camera = { Preview, broken: false, running: () => (mounted ? ["camera"] : []) };
+  const camera = { Preview, broken: false, still: null, running: () => (mounted ? ["camera"] : []) };
 
   function mount() {
     mounted += 1;
@@ -22,7 +25,7 @@ export function createFakeCamera({ Picture = () => null, photograph = async () =
     }, [torch, zoom]);
     useEffect(() => mount(), []);
     useEffect(() => {
-      report(camera.broken ? { failed: true } : { takePhoto: () => photograph(lens.current) });
+      report(camera.broken ? { failed: true } : { takePhoto: async () => camera.still ?? photograph(lens.current) });
       return () => report(null);
     }, []);
 

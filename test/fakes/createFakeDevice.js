@@ -2,12 +2,15 @@ import { createStore } from "../../src/device/createStore.js";
 import { createFakeCamera } from "./createFakeCamera.js";
 import { createFakeFiles } from "./createFakeFiles.js";
 import { createFakeGeofence } from "./createFakeGeofence.js";
+import { createFakeGallery } from "./createFakeGallery.js";
 import { createFakeKeyValues } from "./createFakeKeyValues.js";
 import { createFakeNotifier } from "./createFakeNotifier.js";
 import { createFakeMeter } from "./createFakeMeter.js";
 import { createFakePermissions } from "./createFakePermissions.js";
+import { createFakePhotoFiles } from "./createFakePhotoFiles.js";
 import { createFakeSensors } from "./createFakeSensors.js";
 import { createFakeSystem } from "./createFakeSystem.js";
+import { createFakeViewCapture } from "./createFakeViewCapture.js";
 
 /**
  * A whole device of stand-ins. Hand the same `keyValues` to a second one to restart the app.
@@ -25,6 +28,9 @@ export function createFakeDevice({ keyValues = createFakeKeyValues() } = {}) {
     files: createFakeFiles(),
     geofence: createFakeGeofence(),
     notifier: createFakeNotifier(),
+    gallery: createFakeGallery(),
+    photoFiles: createFakePhotoFiles(),
+    viewCapture: createFakeViewCapture(),
     datePicker: { Picker: ({ value, inSheet }) => inSheet(null, value) },
   };
 }
