@@ -33,7 +33,7 @@ export default function ToolDrawer({ navigation }) {
             detail={tool.unavailable}
             disabled={Boolean(tool.unavailable)}
             onPress={() => {
-              navigation.navigate("tools", { screen: tool.id });
+              navigation.navigate("tools", { screen: tool.id, initial: false });
               navigation.closeDrawer();
             }}
           />

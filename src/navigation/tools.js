@@ -7,10 +7,11 @@ import NoiseScreen from "../screens/NoiseScreen.js";
 import LightScreen from "../screens/LightScreen.js";
 import MagnifierScreen from "../screens/MagnifierScreen.js";
 import PlacesScreen from "../screens/PlacesScreen.js";
+import SettingsScreen from "../screens/SettingsScreen.js";
 
 /**
  * Every tool, in Home's order. `id` is its route. `needs` lists the sensors that it is useless without.
- * `routes` holds its further screens by route name.
+ * `routes` holds its further screens by route name. With `neverFirst` it does not count as the last-used tool.
  */
 export const tools = [
   {
@@ -35,4 +36,13 @@ export const tools = [
   },
   { id: "light", name: "Light & Photo", icon: "flashlight", color: "sun-ink", needs: ["camera"], screen: LightScreen },
   { id: "magnifier", name: "Magnifier", icon: "search", color: "sun-ink", needs: ["camera"], screen: MagnifierScreen },
+  {
+    id: "settings",
+    name: "Settings",
+    icon: "settings",
+    color: "secondary",
+    needs: [],
+    screen: SettingsScreen,
+    neverFirst: true,
+  },
 ];

@@ -1,4 +1,5 @@
 import { useAim, useSite } from "../../hooks/compass/useCompassStores.js";
+import useIsMissing from "../../hooks/useIsMissing.js";
 import usePositionProblem from "../../hooks/usePositionProblem.js";
 import Banner from "../Banner.js";
 import PositionNotice from "../PositionNotice.js";
@@ -7,11 +8,14 @@ import PlanNote from "./sky/PlanNote.js";
 /** The one thing that most needs saying above the rose or the picture. */
 export default function CompassNotice({ needsFigureEight, dismissed, onDismiss }) {
   const problem = usePositionProblem();
+  const noCompass = [useIsMissing("magnetometer"), useIsMissing("accelerometer")].includes(true);
   const needsPosition = useAim((aim) => Boolean(aim.point) || !aim.direction);
   const unsure = useAim((aim) => aim.unsure);
   const planning = useSite((site) => site.planPlace !== null);
   const dismiss = (name) => () => onDismiss(name);
 
+  if (noCompass && !problem)
+    return <Banner tone="caution" title="This phone has no compass sensor" text="Distance and bearing still work." />;
   if (problem && needsPosition)
     return <PositionNotice need="The compass needs your position to point to this target." />;
   if (unsure) return <Banner tone="caution" text="The GPS fix is too poor to tell whether you are there." />;

@@ -30,7 +30,7 @@ export default function ToolTile({ tool, lead, note, onPress }) {
 
   if (lead) {
     return (
-      <Touchable {...control} className="flex-1 flex-row items-center gap-3 rounded-card bg-action px-4">
+      <Touchable {...control} className="flex-1 flex-row items-center gap-2.5 rounded-card bg-action pl-3">
         <Icon name={tool.icon} color="on-action" size={short ? 36 : 44} />
         <View className="flex-1">
           <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit className="text-on-action">

@@ -2,7 +2,7 @@ import { wrap180 } from "../angles.js";
 import { smoothingShare } from "../smoothing.js";
 import { northOfDeg, strayUt, turnOfDeg } from "./fieldDoubt.js";
 
-const [MOVING_S, STILL_S] = [0.05, 0.9];
+const [MOVING_S, STILL_S] = [0.05, 1.5];
 // The heading counts as moving once it trails the field by about this much.
 const TRAIL_DEG = 1.2;
 // Gravity alone gives the tilt of a moving hand no better than this.
