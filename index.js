@@ -11,6 +11,7 @@ import { notifier } from "./src/device/adapters/notifier.js";
 import { meter } from "./src/device/adapters/meter.js";
 import { permissions } from "./src/device/adapters/permissions.js";
 import { photoFiles } from "./src/device/adapters/photoFiles.js";
+import { roomScanner } from "./src/device/adapters/roomScanner.js";
 import { sensors } from "./src/device/adapters/sensors.js";
 import { store } from "./src/device/adapters/store.js";
 import { clock, display, ids, lifecycle, messages, region } from "./src/device/adapters/system.js";
@@ -34,6 +35,7 @@ const device = {
   permissions,
   photoFiles,
   region,
+  roomScanner,
   sensors,
   store,
   viewCapture,

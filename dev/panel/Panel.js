@@ -52,6 +52,10 @@ export default function Panel({ phone }) {
           <Section title="Remove a sensor">
             <CheckList name="missing" options={SENSORS} />
           </Section>
+          <Section title="Room scanner">
+            <Check name="lidar" label="LiDAR (then reopen Room survey)" />
+            <Check name="failScans" label="Scans fail" />
+          </Section>
           <Section title="Storage">
             <Check name="failReads" label="Reads fail" />
             <Check name="failWrites" label="Writes fail" />

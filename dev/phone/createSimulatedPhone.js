@@ -8,6 +8,7 @@ import BrowserDatePicker from "./BrowserDatePicker.js";
 import { BrowserDisk } from "./BrowserDisk.js";
 import { createHand } from "./createHand.js";
 import { createSimulatedMeter } from "./createSimulatedMeter.js";
+import { createSimulatedRoomScanner } from "./createSimulatedRoomScanner.js";
 import { createWorld } from "./createWorld.js";
 import { simulateGps } from "./simulateGps.js";
 import { simulateMotion } from "./simulateMotion.js";
@@ -35,6 +36,7 @@ export function createSimulatedPhone() {
 
   device.camera = createSimulatedCamera(phone);
   device.meter = createSimulatedMeter(phone);
+  device.roomScanner = createSimulatedRoomScanner(phone);
   device.datePicker = { Picker: BrowserDatePicker };
   simulateSystem(phone);
   simulateGps(phone);

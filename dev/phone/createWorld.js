@@ -24,6 +24,8 @@ const DEFAULTS = {
   foreground: true,
   fontScale: 1,
   regionCode: "GB",
+  lidar: false,
+  failScans: false,
   failReads: false,
   failWrites: false,
   failFiles: false,

@@ -4,9 +4,13 @@ import JobScreen from "../screens/JobScreen.js";
 import JobsScreen from "../screens/JobsScreen.js";
 import NoiseLogsScreen from "../screens/NoiseLogsScreen.js";
 import NoiseScreen from "../screens/NoiseScreen.js";
+import LevelScreen from "../screens/LevelScreen.js";
 import LightScreen from "../screens/LightScreen.js";
 import MagnifierScreen from "../screens/MagnifierScreen.js";
 import PlacesScreen from "../screens/PlacesScreen.js";
+import RoomListScreen from "../screens/RoomListScreen.js";
+import RoomScanScreen from "../screens/RoomScanScreen.js";
+import RoomSurveyScreen from "../screens/RoomSurveyScreen.js";
 import SettingsScreen from "../screens/SettingsScreen.js";
 
 /**
@@ -24,6 +28,16 @@ export const tools = [
   },
   { id: "navigate", name: "Navigate", icon: "navigate", color: "action", needs: ["gps"], screen: NavigateScreen },
   { id: "places", name: "Places", icon: "location", color: "action", needs: [], screen: PlacesScreen },
+  { id: "level", name: "Level", icon: "locate", color: "good", needs: ["accelerometer"], screen: LevelScreen },
+  {
+    id: "room",
+    name: "Room survey",
+    icon: "cube",
+    color: "good",
+    needs: [],
+    screen: RoomListScreen,
+    routes: { roomScan: RoomScanScreen, roomSurvey: RoomSurveyScreen },
+  },
   { id: "jobs", name: "Jobs", icon: "time", color: "moon", needs: [], screen: JobsScreen, routes: { job: JobScreen } },
   {
     id: "noise",

@@ -2,6 +2,7 @@ import { createCompass } from "./compass/createCompass.js";
 import { createCollection } from "./createCollection.js";
 import { createExporter } from "./createExporter.js";
 import { createJobs } from "./createJobs.js";
+import { createLevel } from "./createLevel.js";
 import { createNotices } from "./createNotices.js";
 import { createPermissions } from "./createPermissions.js";
 import { createPhoneStatus } from "./createPhoneStatus.js";
@@ -10,6 +11,7 @@ import { createPosition } from "./createPosition.js";
 import { createReminder } from "./createReminder.js";
 import { createSettings } from "./createSettings.js";
 import { createNoise } from "./noise/createNoise.js";
+import { createSurveys } from "./createSurveys.js";
 
 /**
  * Builds every store, once, for the screens and the background handlers alike. It reads nothing and starts no sensor.
@@ -39,5 +41,7 @@ export function createAppState(device) {
     reminder: createReminder({ ...context, jobs }),
     noise: createNoise(context),
     photos: createPhotos(context),
+    level: createLevel(context),
+    surveys: createSurveys(context),
   };
 }

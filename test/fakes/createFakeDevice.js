@@ -8,6 +8,7 @@ import { createFakeNotifier } from "./createFakeNotifier.js";
 import { createFakeMeter } from "./createFakeMeter.js";
 import { createFakePermissions } from "./createFakePermissions.js";
 import { createFakePhotoFiles } from "./createFakePhotoFiles.js";
+import { createFakeRoomScanner } from "./createFakeRoomScanner.js";
 import { createFakeSensors } from "./createFakeSensors.js";
 import { createFakeSystem } from "./createFakeSystem.js";
 import { createFakeViewCapture } from "./createFakeViewCapture.js";
@@ -25,6 +26,7 @@ export function createFakeDevice({ keyValues = createFakeKeyValues() } = {}) {
     permissions: createFakePermissions(),
     camera: createFakeCamera(),
     meter: createFakeMeter(),
+    roomScanner: createFakeRoomScanner(),
     files: createFakeFiles(),
     geofence: createFakeGeofence(),
     notifier: createFakeNotifier(),
