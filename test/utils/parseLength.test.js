@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { parseLength } from "../../src/utils/parseLength.js";
 import { formatDistance, formatLength } from "../../src/utils/units.js";
 

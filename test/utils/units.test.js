@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { formatAccuracy, formatArea, formatDistance, formatLength } from "../../src/utils/units.js";
 
 // By the international yard of 1959, a foot is 0.3048 m and a mile 1609.344 m.
