@@ -1,0 +1,13 @@
+import Card from "../Card.js";
+import EmptyState from "../EmptyState.js";
+import MeasurementFigure from "./MeasurementFigure.js";
+
+/** The tape's total where there is no picture to show it on. */
+export default function TypedTotal({ reading: { total } }) {
+  if (!total) return <EmptyState icon="keypad" color="good" title="You can still add up typed lengths" />;
+  return (
+    <Card>
+      <MeasurementFigure measurement={{ kind: "ar", valueMeters: total.lengthM, margin: total.marginM }} />
+    </Card>
+  );
+}
