@@ -2,6 +2,8 @@ import CompassScreen from "../screens/CompassScreen.js";
 import NavigateScreen from "../screens/NavigateScreen.js";
 import JobScreen from "../screens/JobScreen.js";
 import JobsScreen from "../screens/JobsScreen.js";
+import MeasurementsScreen from "../screens/MeasurementsScreen.js";
+import MeasureScreen from "../screens/MeasureScreen.js";
 import NoiseLogsScreen from "../screens/NoiseLogsScreen.js";
 import NoiseScreen from "../screens/NoiseScreen.js";
 import LevelScreen from "../screens/LevelScreen.js";
@@ -28,6 +30,15 @@ export const tools = [
   },
   { id: "navigate", name: "Navigate", icon: "navigate", color: "action", needs: ["gps"], screen: NavigateScreen },
   { id: "places", name: "Places", icon: "location", color: "action", needs: [], screen: PlacesScreen },
+  {
+    id: "measure",
+    name: "Measure",
+    icon: "resize",
+    color: "good",
+    needs: [],
+    screen: MeasureScreen,
+    routes: { measurements: MeasurementsScreen },
+  },
   { id: "level", name: "Level", icon: "locate", color: "good", needs: ["accelerometer"], screen: LevelScreen },
   {
     id: "room",

@@ -3,6 +3,7 @@ import { createCollection } from "./createCollection.js";
 import { createExporter } from "./createExporter.js";
 import { createJobs } from "./createJobs.js";
 import { createLevel } from "./createLevel.js";
+import { createMeasuring } from "./createMeasuring.js";
 import { createNotices } from "./createNotices.js";
 import { createPermissions } from "./createPermissions.js";
 import { createPhoneStatus } from "./createPhoneStatus.js";
@@ -43,5 +44,6 @@ export function createAppState(device) {
     photos: createPhotos(context),
     level: createLevel(context),
     surveys: createSurveys(context),
+    ...createMeasuring(context),
   };
 }

@@ -11,6 +11,7 @@ const DEFAULTS = {
   focalLengthMm: null,
   noiseThresholdDb: 85,
   noiseOffsetDb: 0,
+  tapeHeightM: null,
 };
 
 /** A setting's value: the stored one, else its default, else undefined. */
