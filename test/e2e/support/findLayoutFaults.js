@@ -39,6 +39,8 @@ export function findLayoutFaults() {
   }
 
   const parts = shown(`${CONTROLS}, [dir=auto]`)
+    // The drawer's backdrop lies under the whole drawer.
+    .filter((element) => element.ariaLabel !== "Close drawer")
     .map(inView)
     .filter(({ left, top, right, bottom }) => right > left && bottom > top);
   parts.forEach((a, index) => {
