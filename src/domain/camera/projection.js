@@ -1,7 +1,7 @@
 // A pinhole camera looking out of the back of the phone. Points are in the view's own points, from its top left.
 import { mat3, vec3 } from "gl-matrix";
 
-export const DEFAULT_FOCAL_LENGTH_MM = 26;
+const DEFAULT_FOCAL_LENGTH_MM = 26;
 // The long side of a 4:3 frame with the diagonal of 35 mm film.
 const FRAME_LONG_SIDE_MM = 34.62;
 
