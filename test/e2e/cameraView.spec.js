@@ -3,6 +3,7 @@ import { addPlaces, APRIL_EVENING, centreOf, hold, pointTo } from "./support/com
 
 // Half a degree in the middle of a 390×844 view of a 26 mm lens, where a degree spans the fewest points.
 const HALF_DEGREE_PT = 5.5;
+const FOCAL_PT = (844 * 26) / 34.62;
 
 async function expectMarkerOn(page, body) {
   await expect
@@ -38,6 +39,18 @@ test("the marker lies within 0.5° of the scene's sun across headings, tilts and
     await hold(app, page, pose);
     await expectMarkerOn(page, "sun");
   }
+});
+
+test("the horizon's marks stand where a pinhole camera puts them, out to the edges", async ({ app, page }) => {
+  await openCamera(app, page, "north");
+  await hold(app, page, { headingDeg: 35 });
+  for (const markDeg of [20, 30, 40, 45, 50]) {
+    const expectedX = 195 + FOCAL_PT * Math.tan(((markDeg - 35) * Math.PI) / 180);
+    const miss = async () => Math.abs((await centreOf(page.getByTestId(`horizon-${markDeg}`))).x - expectedX);
+    await expect.poll(miss, `the mark at ${markDeg}°`).toBeLessThan(HALF_DEGREE_PT / 2);
+  }
+  await expect(page.getByTestId("horizon-45")).toHaveText("NE");
+  await expect(page.getByTestId("horizon-220")).toBeHidden();
 });
 
 test("an edge arrow leads to a target that is behind the user or under the dock", async ({ app, page }) => {
@@ -113,8 +126,7 @@ test("calibration finds the simulated 26 mm lens and remembers it", async ({ app
   await hold(app, page, { tiltDeg: 90 });
   await app.tap("Next");
   const ring = await centreOf(page.getByTestId("lens-ring"));
-  const focalPt = (844 * 26) / 34.62;
-  await hold(app, page, { tiltDeg: 90 - (Math.atan((422 - ring.y) / focalPt) * 180) / Math.PI });
+  await hold(app, page, { tiltDeg: 90 - (Math.atan((422 - ring.y) / FOCAL_PT) * 180) / Math.PI });
   await app.audit("camera-calibration");
   await app.tap("Finish");
   await app.sees("a 26 mm lens");

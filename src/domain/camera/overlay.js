@@ -22,17 +22,23 @@ export function isInside(point, box) {
   return point !== null && point.x >= box.left && point.x <= box.right && point.y >= box.top && point.y <= box.bottom;
 }
 
+export function isNearView(point, lens, margin) {
+  "worklet";
+  return (
+    point !== null &&
+    isInside(point, { left: -margin, top: -margin, right: lens.width + margin, bottom: lens.height + margin })
+  );
+}
+
 /** SVG path data for lines of unit vectors, leaving out what is far off screen. */
 export function pathThrough(axes, lens, lines) {
   "worklet";
-  const margin = lens.focalPx / 5;
-  const near = { left: -margin, top: -margin, right: lens.width + margin, bottom: lens.height + margin };
   let path = "";
   for (const line of lines) {
     let pen = "M";
     for (const vector of line) {
       const point = project(axes, lens, vector);
-      const shown = isInside(point, near);
+      const shown = isNearView(point, lens, lens.focalPx / 5);
       if (shown) path += `${pen}${point.x.toFixed(1)} ${point.y.toFixed(1)}`;
       pen = shown ? "L" : "M";
     }

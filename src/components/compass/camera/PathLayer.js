@@ -1,21 +1,28 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedProps, useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
-import Svg, { Path } from "react-native-svg";
+import Svg, { G, Path } from "react-native-svg";
 import { crossingInView, pathThrough } from "../../../domain/camera/overlay.js";
 import { toVector } from "../../../domain/directions.js";
 import { planSolstices } from "../../../domain/sky/planDay.js";
 import { formatDayMonth, formatTime } from "../../../utils/dates.js";
 import { palette, scenery } from "../../../utils/theme.js";
-import Anchor, { anchoredAt, centredBox } from "./Anchor.js";
+import Anchor from "./Anchor.js";
 import ChalkText from "./ChalkText.js";
+import Floating from "./Floating.js";
+import { anchoredAt } from "./placing.js";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const linesOf = (day) => day.arcs.map((arc) => arc.map(toVector));
 const isFullHour = ({ atMs }) => atMs % 60_000 === 0 && new Date(atMs).getMinutes() === 0;
 
+/** The look is on a group, since every prop of the path itself is set again on each frame. */
 function Stroke({ path, ...look }) {
   const drawn = useAnimatedProps(() => ({ d: path.get() }));
-  return <AnimatedPath animatedProps={drawn} fill="none" {...look} />;
+  return (
+    <G fill="none" {...look}>
+      <AnimatedPath animatedProps={drawn} />
+    </G>
+  );
 }
 
 /** Slides along its path to stay near the reticle, and so shows wherever the path does. */
@@ -25,9 +32,9 @@ function PathName({ pose, lens, day }) {
     anchoredAt(crossingInView(pose.get().axes, lens, lines), pose.get().axes, lens, 60),
   );
   return (
-    <Animated.View testID={`solstice-${new Date(day.fromMs).getMonth() + 1}`} style={[centredBox(72, 104), placed]}>
+    <Floating testID={`solstice-${new Date(day.fromMs).getMonth() + 1}`} width={72} height={104} style={placed}>
       <ChalkText className="absolute top-0">{formatDayMonth(day.fromMs)}</ChalkText>
-    </Animated.View>
+    </Floating>
   );
 }
 

@@ -1,4 +1,4 @@
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useAnimatedStyle } from "react-native-reanimated";
 import { edgeArrow, isInside } from "../../../domain/camera/overlay.js";
 import { project } from "../../../domain/camera/projection.js";
 import { toVector } from "../../../domain/directions.js";
@@ -6,7 +6,8 @@ import useSharedAim, { selectDirection } from "../../../hooks/compass/useSharedA
 import { scenery } from "../../../utils/theme.js";
 import Arrow from "../Arrow.js";
 import { useTargetPaint } from "../targets.js";
-import { anchoredAt, centredBox, HIDDEN, placedAt } from "./Anchor.js";
+import Floating from "./Floating.js";
+import { anchoredAt, HIDDEN, placedAt } from "./placing.js";
 import TargetMarker from "./TargetMarker.js";
 
 const ARROW = 52;
@@ -32,12 +33,12 @@ export default function TargetLayer({ pose, lens, clear }) {
 
   return (
     <>
-      <Animated.View style={[centredBox(220, 150), marker]}>
+      <Floating width={220} height={150} style={marker}>
         <TargetMarker />
-      </Animated.View>
-      <Animated.View testID="ar-edge-arrow" style={[centredBox(ARROW, ARROW), arrow]}>
+      </Floating>
+      <Floating testID="ar-edge-arrow" width={ARROW} height={ARROW} style={arrow}>
         <Arrow size={ARROW} fill={fill} rim={scenery.chalk} />
-      </Animated.View>
+      </Floating>
     </>
   );
 }
