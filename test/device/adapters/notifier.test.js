@@ -5,7 +5,7 @@ const ACTIONS = [{ id: "stop", title: "Stop timer" }];
 const CONTENT = { title: "Kitchen", body: "You left at 16:02.", data: { sessionId: "s1" } };
 
 /** The adapter on notifee's own JavaScript, which validates every call, over a double of its native half. */
-function onPhone(os) {
+function onPhone(os, { openedBy = null } = {}) {
   jest.resetModules();
   const { AppRegistry, DeviceEventEmitter, NativeModules, Platform } = require("react-native");
   const [tray, headless, channels, categories] = [new Map(), new Map(), [], []];
@@ -15,6 +15,7 @@ function onPhone(os) {
     ANDROID_API_LEVEL: 34,
     addListener() {},
     removeListeners() {},
+    getInitialNotification: async () => openedBy,
     createChannel: async (channel) => channels.push(channel),
     setNotificationCategories: async (list) => categories.push(...list),
     cancelNotification: async (id) => tray.delete(id),
@@ -87,6 +88,34 @@ test("on Android a tap on the body opens the app and is no action", async () => 
   expect(pressAction.launchActivity).toBe("default");
   await send({ type: PRESS, detail: { notification, pressAction } });
   expect(handler).not.toHaveBeenCalled();
+});
+
+describe("on Android, where no event arrives once React has been shut down", () => {
+  async function actionsAtStart(openedBy) {
+    const handler = jest.fn();
+    onPhone("android", { openedBy }).notifier.onAction(handler);
+    await new Promise((resolve) => setTimeout(resolve));
+    return handler.mock.calls.flat();
+  }
+
+  test("an action opens the app, which then hands it over", async () => {
+    const { notifier, shown } = onPhone("android");
+    await notifier.show("left", ACTIONS, CONTENT);
+    const [notification] = shown();
+    const [{ pressAction }] = notification.actions;
+    expect(pressAction.launchActivity).toBe("default");
+    expect(await actionsAtStart({ notification, pressAction })).toEqual([
+      { actionId: "stop", data: { sessionId: "s1" } },
+    ]);
+  });
+
+  test.each([
+    ["the launcher", null],
+    ["a tap on the body", { notification: CONTENT, pressAction: { id: "default" } }],
+    ["the list of recent apps, with an old notification's intent", { notification: CONTENT }],
+  ])("a start from %s is no action", async (_, openedBy) => {
+    expect(await actionsAtStart(openedBy)).toEqual([]);
+  });
 });
 
 test.each([
