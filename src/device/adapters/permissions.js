@@ -9,7 +9,9 @@ const isAndroid = Platform.OS === "android";
 
 const fromExpo = ({ granted, canAskAgain, android, ios }) => ({
   granted,
-  canAsk: canAskAgain,
+  // Expo takes a dismissed Android dialog for a lasting refusal, and misses "Ask every time" in the settings. A request
+  // that Android really blocks is refused at once.
+  canAsk: isAndroid || canAskAgain,
   approximate: android?.accuracy === "coarse" || ios?.accuracy === "reduced",
 });
 
@@ -19,9 +21,9 @@ const fromNotifee = ({ authorizationStatus }) => ({
   canAsk: isAndroid || authorizationStatus === AuthorizationStatus.NOT_DETERMINED,
 });
 
-// Android 11 and later saves photos without a permission, and earlier ones need only to write. An iOS album needs full access.
+// Android 11 and later saves photos without a permission. Elsewhere, finding the album needs more than write access.
 const photos = async (call) =>
-  isAndroid && Platform.Version >= 30 ? { granted: true } : fromExpo(await call(isAndroid, []));
+  isAndroid && Platform.Version >= 30 ? { granted: true } : fromExpo(await call(false, []));
 
 const expoPair = (check, request) => ({ check: () => check().then(fromExpo), request: () => request().then(fromExpo) });
 

@@ -27,6 +27,16 @@ test.each([
   expect(await permissions.check("location")).toEqual({ granted: true, canAsk: true, approximate });
 });
 
+// After a dismissed dialog, Expo stores `canAskAgain: false` on Android until the next request.
+test.each([
+  ["android", true],
+  ["ios", false],
+])("on %s, a refusal that Expo calls final may be asked again: %s", async (os, canAsk) => {
+  const permissions = load(os);
+  require("expo-location").getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  expect(await permissions.check("location")).toMatchObject({ granted: false, canAsk });
+});
+
 test.each([
   ["android", 0, { granted: false, canAsk: true }],
   ["ios", -1, { granted: false, canAsk: true }],
@@ -40,9 +50,11 @@ test.each([
 
 test.each([
   ["android", 34, []],
-  ["android", 29, [[true, []]]],
+  ["android", 30, []],
+  ["android", 29, [[false, []]]],
+  ["android", 26, [[false, []]]],
   ["ios", "18.1", [[false, []]]],
-])("on %s %s, photos ask for no more than saving needs", async (os, version, calls) => {
+])("on %s %s, photos ask for read access only where the album needs it", async (os, version, calls) => {
   const permissions = load(os);
   jest.spyOn(require("react-native").Platform, "Version", "get").mockReturnValue(version);
   expect((await permissions.request("photos")).granted).toBe(true);
