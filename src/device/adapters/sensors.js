@@ -1,20 +1,31 @@
+import { hasPlatformFeatureAsync } from "expo-device";
 import { Accelerometer, Gyroscope, Magnetometer, MagnetometerUncalibrated } from "expo-sensors";
 import { Platform } from "react-native";
 import { isLocationOn, watchHeadingAccuracy, watchPosition } from "./location.js";
 import { watchAcceleration, watchMotion } from "./motion.js";
 
-// The libraries cannot say whether a phone has GPS, a camera or a microphone. Each reports its failure when started.
+const hasSensor = (sensor) => () => sensor.isAvailableAsync();
+const hasHardware = (name) => () => hasPlatformFeatureAsync(`android.hardware.${name}`);
+
+const PLATFORM_PROBES = {
+  android: {
+    magnetometer: hasSensor(Magnetometer),
+    gps: hasHardware("location.gps"),
+    // This feature is the rear camera, the only one that the tools use.
+    camera: hasHardware("camera"),
+    microphone: hasHardware("microphone"),
+  },
+  // Magnetometer answers for device motion here, and not for the sensor. No library can tell an iPad without GPS.
+  ios: { magnetometer: hasSensor(MagnetometerUncalibrated) },
+};
 const PROBES = {
-  accelerometer: Accelerometer,
-  gyroscope: Gyroscope,
-  // On iOS, Magnetometer answers for device motion and not for the sensor.
-  magnetometer: Platform.OS === "ios" ? MagnetometerUncalibrated : Magnetometer,
+  accelerometer: hasSensor(Accelerometer),
+  gyroscope: hasSensor(Gyroscope),
+  ...PLATFORM_PROBES[Platform.OS],
 };
 
 async function listMissing() {
-  const present = await Promise.all(
-    Object.values(PROBES).map((sensor) => sensor.isAvailableAsync().catch(() => false)),
-  );
+  const present = await Promise.all(Object.values(PROBES).map((probe) => probe().catch(() => false)));
   return Object.keys(PROBES).filter((_, index) => !present[index]);
 }
 

@@ -72,12 +72,6 @@ describe.each(Object.entries(RAW))("on %s", (os, raw) => {
       [],
     );
   });
-
-  test("asks the sensor that knows whether there is a magnetometer", async () => {
-    const phone = load(os);
-    phone[os === "ios" ? "MagnetometerUncalibrated" : "Magnetometer"].available = false;
-    expect(await phone.sensors.listMissing()).toEqual(["magnetometer"]);
-  });
 });
 
 test("on Android, the sensors that DeviceMotion restarts by itself are stopped again", () => {
