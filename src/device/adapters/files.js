@@ -35,9 +35,9 @@ export const files = {
 
   share: (uri, mimeType) => shareAsync(uri, { mimeType }),
 
-  // Exports, and what expo-print and expo-camera leave behind. The rest of the cache holds no user data.
+  // Exports, and what expo-print leaves behind. Pictures are for `photoFiles` to clear.
   async clearCache() {
-    const folders = ["Exports", "Print", "Camera"].map((name) => new Directory(Paths.cache, name));
+    const folders = ["Exports", "Print"].map((name) => new Directory(Paths.cache, name));
     await Promise.all(folders.map(async (folder) => folder.exists && folder.delete()));
   },
 };

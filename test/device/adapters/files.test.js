@@ -1,76 +1,33 @@
 import { printToFileAsync } from "expo-print";
 import { files } from "../../../src/device/adapters/files.js";
 import { createFakeFiles } from "../../fakes/createFakeFiles.js";
+import { disk, resetDisk } from "../../support/expoFileSystemDouble.js";
 
 const A4 = { widthPt: 595, heightPt: 842, marginPt: 48 };
-// `entries` maps a URI to a file's bytes, or to null for a folder.
-const mockDisk = {};
+const mockShared = [];
 
-// As strict as the stricter platform: nothing is created twice, deleted twice or moved onto another file.
-jest.mock("expo-file-system", () => {
-  function failIf(condition, message) {
-    if (condition) throw new Error(message);
-  }
-
-  class Directory {
-    constructor(parent, name) {
-      this.uri = name ? `${parent.uri}/${encodeURIComponent(name)}` : parent;
-    }
-    get exists() {
-      return mockDisk.entries.has(this.uri);
-    }
-    create({ idempotent } = {}) {
-      failIf(this.exists && !idempotent, "It already exists");
-      failIf(!mockDisk.entries.has(this.uri.replace(/\/[^/]+$/, "")), "Its folder does not exist");
-      mockDisk.entries.set(this.uri, null);
-    }
-    delete() {
-      failIf(!this.exists, "It does not exist");
-      for (const uri of mockDisk.entries.keys()) if (`${uri}/`.startsWith(`${this.uri}/`)) mockDisk.entries.delete(uri);
-    }
-  }
-
-  class File extends Directory {
-    open() {
-      failIf(!this.exists, "It does not exist");
-      mockDisk.openHandles += 1;
-      return {
-        close: () => void (mockDisk.openHandles -= 1),
-        writeBytes: (bytes) => {
-          failIf(mockDisk.full, "No space left on device");
-          mockDisk.entries.set(this.uri, [...(mockDisk.entries.get(this.uri) ?? []), ...bytes]);
-        },
-      };
-    }
-    async move(target) {
-      await new Promise((resolve) => setTimeout(resolve));
-      target.create();
-      mockDisk.entries.set(target.uri, mockDisk.entries.get(this.uri));
-      this.delete();
-    }
-  }
-
-  return { Directory, File, Paths: { cache: new Directory("file:///cache") } };
-});
+jest.mock("expo-file-system", () => require("../../support/expoFileSystemDouble.js"));
 jest.mock("expo-print", () => ({
   printToFileAsync: jest.fn(async ({ html }) => {
-    if (mockDisk.full) throw new Error("No space left on device");
+    const { disk } = require("../../support/expoFileSystemDouble.js");
+    if (disk.full) throw new Error("No space left on device");
     const uri = "file:///cache/Print/0f8fad5b.pdf";
-    mockDisk.entries.set("file:///cache/Print", null).set(uri, Buffer.from(html));
+    disk.entries.set("file:///cache/Print", null).set(uri, html);
     return { uri };
   }),
 }));
 jest.mock("expo-sharing", () => ({
   async shareAsync(uri, { mimeType }) {
     if (!uri.startsWith("file://")) throw new Error("Only local file URLs are supported");
-    mockDisk.shared.push({ uri, mimeType });
+    mockShared.push({ uri, mimeType });
   },
 }));
 
 function onAdapter() {
-  Object.assign(mockDisk, { entries: new Map([["file:///cache", null]]), shared: [], openHandles: 0, full: false });
-  const read = (uri) => mockDisk.entries.get(uri) && Buffer.from(mockDisk.entries.get(uri)).toString();
-  return { files, read, shared: mockDisk.shared, fill: () => void (mockDisk.full = true) };
+  resetDisk();
+  mockShared.length = 0;
+  const read = (uri) => disk.entries.get(uri);
+  return { files, read, shared: mockShared, fill: () => void (disk.full = true) };
 }
 
 function onStandIn() {
@@ -124,7 +81,7 @@ describe.each([
 test("the adapter closes its handle after a failed write", async () => {
   onAdapter().fill();
   await expect(files.writeText("April.csv", ["a"])).rejects.toThrow();
-  expect(mockDisk.openHandles).toBe(0);
+  expect(disk.openHandles).toBe(0);
 });
 
 test("the adapter prints on the given paper, not the library's US Letter without margins", async () => {
@@ -133,10 +90,9 @@ test("the adapter prints on the given paper, not the library's US Letter without
   expect(printToFileAsync).toHaveBeenLastCalledWith({ html: "a", width: 595, height: 842, margins });
 });
 
-test("the adapter also clears what printing and the camera left behind, and nothing else", async () => {
+test("the adapter also clears what printing left behind, and nothing else", async () => {
   onAdapter();
-  for (const path of ["Print", "Print/a.pdf", "Camera", "Camera/a.jpg", "font.ttf"])
-    mockDisk.entries.set(`file:///cache/${path}`, null);
+  for (const path of ["Print", "Print/a.pdf", "Camera", "font.ttf"]) disk.entries.set(`file:///cache/${path}`, null);
   await files.clearCache();
-  expect([...mockDisk.entries.keys()]).toEqual(["file:///cache", "file:///cache/font.ttf"]);
+  expect([...disk.entries.keys()]).toEqual(["file:///cache/Camera", "file:///cache/font.ttf"]);
 });

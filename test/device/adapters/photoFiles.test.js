@@ -1,13 +1,13 @@
 import { photoFiles as adapter } from "../../../src/device/adapters/photoFiles.js";
 import { createFakePhotoFiles } from "../../fakes/createFakePhotoFiles.js";
-import { disk } from "../../fakes/pictureFileSystem.js";
+import { disk, resetDisk } from "../../support/expoFileSystemDouble.js";
 
-jest.mock("expo-file-system", () => require("../../fakes/pictureFileSystem.js"));
+jest.mock("expo-file-system", () => require("../../support/expoFileSystemDouble.js"));
 
 const CAPTURE = "file:///cache/Camera/1.jpg";
 
 beforeEach(() => {
-  Object.assign(disk, { full: false, entries: new Map().set("file:///cache/Camera", null).set(CAPTURE, "pixels") });
+  resetDisk(Object.entries({ "file:///cache/Camera": null, [CAPTURE]: "pixels" }));
 });
 
 describe.each([

@@ -2,9 +2,9 @@ import { Platform } from "react-native";
 import { captureRef, releaseCapture } from "react-native-view-shot";
 import { viewCapture as adapter } from "../../../src/device/adapters/viewCapture.js";
 import { createFakeViewCapture } from "../../fakes/createFakeViewCapture.js";
-import { disk } from "../../fakes/pictureFileSystem.js";
+import { disk, resetDisk } from "../../support/expoFileSystemDouble.js";
 
-jest.mock("expo-file-system", () => require("../../fakes/pictureFileSystem.js"));
+jest.mock("expo-file-system", () => require("../../support/expoFileSystemDouble.js"));
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
 
 const VIEW = { pixels: "photo and text" };
@@ -13,7 +13,7 @@ const VIEW = { pixels: "photo and text" };
 function phone(os, { failing } = {}) {
   const isIos = os === "ios";
   jest.replaceProperty(Platform, "OS", os);
-  Object.assign(disk, { full: false, entries: new Map() });
+  resetDisk();
   captureRef.mockImplementation(async (view, { format = "png", useRenderInContext }) => {
     if (failing) throw new Error("Failed to capture view snapshot");
     const path = `/elsewhere/snapshot.${format}`;
