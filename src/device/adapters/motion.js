@@ -36,9 +36,15 @@ function stopLeakedSensors() {
   });
 }
 
-export const watchAcceleration = shareStream((emit) =>
-  listen(Accelerometer, ({ x, y, z, timestamp }) => emit({ tS: timestamp, accel: isIos ? [-x, -y, -z] : [x, y, z] })),
-);
+export const watchAcceleration = shareStream((emit) => {
+  let lastS = -Infinity;
+  return listen(Accelerometer, ({ x, y, z, timestamp }) => {
+    // iOS sends samples from a concurrent queue, so one can overtake another.
+    if (timestamp < lastS) return;
+    lastS = timestamp;
+    emit({ tS: timestamp, accel: isIos ? [-x, -y, -z] : [x, y, z] });
+  });
+});
 
 export const watchMotion = shareStream((emit) => {
   const latest = {};

@@ -64,6 +64,11 @@ describe.each(Object.entries(RAW))("on %s", (os, raw) => {
     expect(watch().report(motion)).toMatchObject({ attitude: null, gyro: null, mag: null });
   });
 
+  test("a sample that was overtaken is dropped", () => {
+    const { report } = watch();
+    expect([100, 100.032, 100.016, 100.048].map((tS) => report({}, tS).tS)).toEqual([100, 100.032, 100.032, 100.048]);
+  });
+
   test("sets the rate, and leaves nothing subscribed", () => {
     const { Accelerometer, DeviceMotion, Gyroscope, Magnetometer, stop } = watch();
     expect(DeviceMotion.intervalMs).toBe(raw.intervalMs);
