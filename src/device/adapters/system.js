@@ -18,10 +18,17 @@ export const region = {
 };
 
 // iOS is "inactive" under a permission dialog or Control Centre, with the app still in view.
+const isInView = (state) => state !== "background";
+
 export const lifecycle = {
-  isForeground: () => AppState.currentState !== "background",
+  isForeground: () => isInView(AppState.currentState),
   watch(listener) {
-    const subscription = AppState.addEventListener("change", (state) => listener(state !== "background"));
+    let foreground = lifecycle.isForeground();
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (isInView(state) === foreground) return;
+      foreground = !foreground;
+      listener(foreground);
+    });
     return () => subscription.remove();
   },
 };
