@@ -47,6 +47,8 @@ module.exports = {
       "READ_MEDIA_VISUAL_USER_SELECTED",
       "SCHEDULE_EXACT_ALARM",
       "ACCESS_NOTIFICATION_POLICY",
+      "FOREGROUND_SERVICE",
+      "MODIFY_AUDIO_SETTINGS",
       ...(isDevelopmentBuild ? [] : ["INTERNET", "SYSTEM_ALERT_WINDOW"]),
     ),
   },
@@ -94,10 +96,15 @@ module.exports = {
     [
       "expo-build-properties",
       {
-        ios: { deploymentTarget: "17.0" },
+        // Built with Xcode 27, an app without scene support stops at launch.
+        ios: { deploymentTarget: "17.0", enableSceneSupport: true },
         android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] },
       },
     ],
+    "./plugins/withOptionalHardware.js",
+    "./plugins/withoutBackups.js",
+    "./plugins/withoutSpareAccess.js",
     "./plugins/withStorageSize.js",
+    "./plugins/withUprightOnly.js",
   ],
 };
