@@ -4,6 +4,7 @@ import { createLevelFilter } from "../domain/level/createLevelFilter.js";
 import { createLevelReadout } from "../domain/level/createLevelReadout.js";
 import { createRestingReader } from "../domain/level/createRestingReader.js";
 import { isGravity, lessOffsets } from "../domain/level/faces.js";
+import { createTurnTracker } from "../domain/level/turn.js";
 import { createCollection } from "./createCollection.js";
 
 const REST_PATIENCE_MS = 10_000;
@@ -21,11 +22,24 @@ export function createLevel(context) {
   const clearZero = () => store.setState({ zeros: {} });
   let calibrated = null;
   let reading = null;
+  let turn = null;
 
   function endReading(result) {
     clearTimeout(reading?.timer);
     reading?.resolve(result);
     reading = null;
+  }
+
+  // The gyroscope and magnetometer run only while calibrating, since the level itself needs neither.
+  function followTurn() {
+    const { update, mark } = createTurnTracker();
+    return { mark, stop: device.sensors.watchMotion(update) };
+  }
+
+  function cancelReading() {
+    endReading(INTERRUPTED);
+    turn?.stop();
+    turn = null;
   }
 
   // A zero is relative to the calibration under it, so it goes when that changes.
@@ -45,7 +59,7 @@ export function createLevel(context) {
       const stop = device.sensors.watchAcceleration((sample) => {
         if (!isGravity(sample.accel)) return;
         const resting = reading?.feed(sample);
-        if (resting) endReading({ tilt: resting });
+        if (resting) endReading({ tilt: { ...resting, ...turn.mark() } });
 
         const raw = follow(sample);
         calibrated = lessOffsets(raw, storedOffsetsDeg(calibration.getState().records, raw.face));
@@ -58,7 +72,7 @@ export function createLevel(context) {
       });
       return () => {
         stop();
-        endReading(INTERRUPTED);
+        cancelReading();
         calibrated = null;
         store.setState({ readout: null });
       };
@@ -73,14 +87,18 @@ export function createLevel(context) {
     },
     clearZero,
 
-    /** Waits for the phone to rest, and resolves to its uncorrected `{ tilt }` or to `{ error }`. */
+    /**
+     * Waits for the phone to rest, and resolves to its uncorrected `{ tilt }` or to `{ error }`. It also follows how the
+     * phone is turned from one reading to the next, until `cancelReading`.
+     */
     takeReading: () =>
       new Promise((resolve) => {
         endReading(INTERRUPTED);
+        turn ??= followTurn();
         const timer = setTimeout(() => endReading(RESTLESS), REST_PATIENCE_MS);
         reading = { feed: createRestingReader(), resolve, timer };
       }),
-    cancelReading: () => endReading(INTERRUPTED),
+    cancelReading,
 
     /** Saves what two readings show, and resolves to what solveCalibration returns. */
     async calibrate(first, second) {

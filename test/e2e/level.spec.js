@@ -81,6 +81,19 @@ test("calibration saves the phone's error and not the slope, until it is reset",
   expect(await stored(page)).toEqual([]);
 });
 
+test("a calibration without the half turn is refused, and leaves no sensor on", async ({ app, page }) => {
+  await app.open("level");
+  await takeReadings(app, { tiltDeg: 1.5 }, {});
+  await app.sees("The phone turned about 0° between the readings, not 180°.");
+  await app.sees("step 1 of 2");
+  expect(await stored(page)).toEqual([]);
+  await app.audit("level-unturned");
+  await app.tap("Cancel");
+  await reads(page, "1.5°");
+  await app.tap("Back");
+  await expect.poll(app.running).toEqual([]);
+});
+
 test("the sensor and the display are released in the background and on leaving", async ({ app }) => {
   await app.open("level");
   await expect.poll(app.running).toEqual(["keepAwake", "motion"]);
@@ -97,6 +110,7 @@ test("without a tilt sensor the level says so, and its tile is disabled", async 
   await app.set({ missing: ["accelerometer"] });
   await app.sees("This phone has no tilt sensor");
   await expect(app.control("Zero here (temporary)")).toBeDisabled();
+  await app.audit("level-missing");
   await app.tap("Back");
   await expect(page.getByTestId("tool-level")).toBeDisabled();
   await expect(page.getByTestId("tool-level")).toContainText("No tilt sensor");
@@ -123,6 +137,7 @@ test("one hand: the level's sheets", async ({ app }) => {
   await app.tap("Take first reading");
   await app.sees("step 2 of 2");
   await app.audit("level-turn");
+  await app.set({ headingDeg: 180 });
   await app.tap("Take second reading");
   await app.tap("Zero here (temporary)");
   await app.seesNo("Calibration saved");

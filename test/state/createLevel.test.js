@@ -4,7 +4,7 @@ import { createMotionSensors } from "../fakes/physics.js";
 
 const flat = (...anglesDeg) => ({ face: "back", anglesDeg });
 
-function startLevel({ device = createFakeDevice(), noisy = false, seed = 1, rateHz = 60 } = {}) {
+function startLevel({ device = createFakeDevice(), noisy = false, seed = 1, rateHz = 60, without = {} } = {}) {
   const { level } = createAppState(device);
   const sense = createMotionSensors(seed);
   const readouts = [];
@@ -13,16 +13,24 @@ function startLevel({ device = createFakeDevice(), noisy = false, seed = 1, rate
   const stop = level.start(() => {});
 
   /** Holds a pose, and returns the angles then on show. */
-  function hold(pose, durationS = 3) {
+  function hold({ field = [0, 20, -44], ...pose }, durationS = 3) {
     for (let count = 0; count < durationS * rateHz; count += 1) {
       tS += 1 / rateHz;
-      device.sensors.motion.emit(
-        sense({ tS, noisy, pose: { headingDeg: 0, tiltDeg: 0, ...pose }, field: [0, 20, -44] }),
-      );
+      const sample = sense({ tS, noisy, pose: { headingDeg: 0, tiltDeg: 0, ...pose }, field });
+      device.sensors.motion.emit({ ...sample, ...without });
     }
     return level.getState().readout?.anglesDeg;
   }
-  return { device, level, readouts, hold, stop };
+
+  async function readAt(pose) {
+    const reading = level.takeReading();
+    // The press rocks the phone.
+    hold({ ...pose, rollDeg: pose.rollDeg + 3 }, 0.6);
+    hold(pose);
+    return (await reading).tilt;
+  }
+  const calibrateAt = async (first, second) => level.calibrate(await readAt(first), await readAt(second));
+  return { device, level, readouts, hold, stop, readAt, calibrateAt };
 }
 
 describe("the readout", () => {
@@ -74,8 +82,8 @@ describe("the readout", () => {
 
 describe("calibration", () => {
   test("takes a camera bump off the flat reading, leaves the edges alone, and survives a restart", async () => {
-    const { level, device } = startLevel();
-    await level.calibrate(flat(1.2, -0.7), flat(1.2, -0.7));
+    const { calibrateAt, device } = startLevel();
+    await calibrateAt({ rollDeg: 1.2, tiltDeg: -0.7 }, { rollDeg: 1.2, tiltDeg: -0.7, headingDeg: 180 });
 
     const restarted = startLevel({ device: createFakeDevice({ keyValues: device.keyValues }) });
     await restarted.level.calibration.load();
@@ -84,14 +92,8 @@ describe("calibration", () => {
   });
 
   test("from +1.5° and −0.5° finds an error of 0.5° and a slope of 1.0°", async () => {
-    const { level, hold } = startLevel({ noisy: true });
-    async function readAt(rollDeg) {
-      const reading = level.takeReading();
-      hold({ tiltDeg: 90, rollDeg: rollDeg + 3 }, 0.6);
-      hold({ tiltDeg: 90, rollDeg });
-      return (await reading).tilt;
-    }
-    expect(await level.calibrate(await readAt(91.5), await readAt(89.5))).toEqual({
+    const { calibrateAt, hold } = startLevel({ noisy: true });
+    expect(await calibrateAt({ tiltDeg: 90, rollDeg: 91.5 }, { tiltDeg: 90, rollDeg: 89.5, headingDeg: 180 })).toEqual({
       face: "left",
       offsetsDeg: [expect.closeTo(0.5, 1)],
       surfaceDeg: expect.closeTo(1, 1),
@@ -102,12 +104,12 @@ describe("calibration", () => {
 
   test.each([
     ["Keep the same side down", flat(1, 0), { face: "bottom", anglesDeg: [1] }],
-    ["do not fit together", flat(8, 0), flat(8, 0)],
+    ["do not fit together", flat(9, 0), flat(7, 0)],
     ["Use a flatter one", flat(20, 0), flat(-20, 0)],
-    ["Not saved", flat(2, 0), flat(2, 0)],
+    ["Not saved", flat(3, 0), flat(1, 0)],
   ])("is kept as it was after “%s”", async (reason, first, second) => {
     const { device, level, hold } = startLevel();
-    await level.calibrate(flat(1, 0), flat(1, 0));
+    await level.calibrate(flat(2, 0), flat(0, 0));
     device.keyValues.faults.write = reason === "Not saved";
     expect(await level.calibrate(first, second)).toEqual({ error: expect.stringContaining(reason) });
     expect(hold({ rollDeg: 1 })).toEqual([0, 0]);
@@ -127,9 +129,67 @@ describe("calibration", () => {
   });
 });
 
+describe("the half turn of a calibration", () => {
+  const NO_GYROSCOPE = { gyro: null, attitude: null };
+  const NO_MAGNETOMETER = { mag: null, attitude: null };
+
+  /** A phone that is 0.5° out, lying on a table that rises to the east. */
+  function onTable(headingDeg, slopeDeg = 1) {
+    const turn = (headingDeg * Math.PI) / 180;
+    return { headingDeg, rollDeg: 0.5 + slopeDeg * Math.cos(turn), tiltDeg: slopeDeg * Math.sin(turn) };
+  }
+
+  describe.each([
+    ["every sensor", {}],
+    ["no gyroscope", NO_GYROSCOPE],
+    ["no magnetometer", NO_MAGNETOMETER],
+  ])("with %s", (_, without) => {
+    test.each([0, 90, 135, -90])("%i° is refused, and nothing is stored", async (turnDeg) => {
+      const { calibrateAt, device } = startLevel({ without });
+      const { error } = await calibrateAt(onTable(0), onTable(turnDeg));
+      expect(error).toMatch(`turned about ${Math.abs(turnDeg)}°`);
+      expect(device.keyValues.disk.size).toBe(0);
+    });
+
+    test.each([172, 180, -174])("%i° finds the error to within 0.1°", async (turnDeg) => {
+      const { calibrateAt } = startLevel({ without, noisy: true });
+      const { offsetsDeg } = await calibrateAt(onTable(0), onTable(turnDeg));
+      expect(Math.hypot(offsetsDeg[0] - 0.5, offsetsDeg[1])).toBeLessThan(0.1);
+    });
+  });
+
+  test("may be 15° short on a level table, but not on one that slopes by 3°", async () => {
+    const { calibrateAt } = startLevel();
+    expect((await calibrateAt(onTable(0, 3), onTable(165, 3))).error).toMatch(/turned about 16[456]°/);
+    expect((await calibrateAt(onTable(0, 0), onTable(165, 0))).offsetsDeg[0]).toBeCloseTo(0.5);
+  });
+
+  test("is judged by the gyroscope where a magnet bends the field", async () => {
+    const { calibrateAt } = startLevel();
+    const reversed = { field: [0, -20, -44] };
+    expect((await calibrateAt(onTable(0), { ...onTable(0), ...reversed })).error).toMatch("turned about 0°");
+    expect((await calibrateAt(onTable(0), { ...onTable(180), ...reversed })).offsetsDeg[0]).toBeCloseTo(0.5);
+  });
+
+  test("must show in the readings on a phone that cannot sense it", async () => {
+    const { calibrateAt } = startLevel({ without: { ...NO_GYROSCOPE, ...NO_MAGNETOMETER }, noisy: true });
+    expect((await calibrateAt(onTable(0), onTable(0))).error).toMatch("both readings are the same");
+    expect((await calibrateAt(onTable(0), onTable(180))).offsetsDeg[0]).toBeCloseTo(0.5, 1);
+  });
+
+  test("is judged by the field if it was made while the sensors were stopped", async () => {
+    const { device, level, readAt, stop } = startLevel();
+    const first = await readAt(onTable(0));
+    stop();
+    expect(device.sensors.running()).toEqual([]);
+    level.start(() => {});
+    expect((await level.calibrate(first, await readAt(onTable(90)))).error).toMatch("turned about 90°");
+  });
+});
+
 test("a temporary zero adds to the calibration on its own face, and is never stored", async () => {
   const { device, level, hold } = startLevel();
-  await level.calibrate(flat(0, 1), flat(0, 1));
+  await level.calibrate(flat(0, 2), flat(0, 0));
   const disk = new Map(device.keyValues.disk);
   hold({ tiltDeg: 3 });
   level.zeroHere();
