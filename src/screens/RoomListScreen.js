@@ -53,7 +53,11 @@ export default function RoomListScreen({ navigation }) {
         </Row>
       }
     >
-      <SurveyList header={canScan ? null : <Banner {...NO_SCANNER} />} onPick={setChosen} />
+      <SurveyList
+        header={canScan ? null : <Banner {...NO_SCANNER} />}
+        onPick={setChosen}
+        onResume={({ survey, warning }) => navigation.navigate("roomSurvey", { survey, warning, unsaved: true })}
+      />
       {chosen && <SurveyActionsSheet survey={chosen} onOpen={() => open(chosen)} onClose={() => setChosen(null)} />}
     </Screen>
   );

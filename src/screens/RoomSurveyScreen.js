@@ -14,33 +14,20 @@ import Row from "../components/Row.js";
 import Screen from "../components/Screen.js";
 import { planWallpaper } from "../domain/room/planWallpaper.js";
 import { reviewSurfaces } from "../domain/room/reviewSurfaces.js";
+import useEditedSurvey from "../hooks/useEditedSurvey.js";
 import { useAppState } from "../hooks/useServices.js";
 
-/** Edits the `survey` in its params, which is a stored one or a draft. A draft has no name until it is saved. */
+/** Its params are what useEditedSurvey takes. A survey has no name until it is first saved. */
 export default function RoomSurveyScreen({ route: { params } }) {
-  const { surveys, notices } = useAppState();
-  const [survey, setSurvey] = useState(params.survey);
-  const [untouched, setUntouched] = useState(params.survey);
+  const { notices } = useAppState();
+  const { survey, warning, unsaved, change, save, discard } = useEditedSurvey(params);
   const [surface, setSurface] = useState(null);
   const [sheet, setSheet] = useState(null);
 
   const { name, surfaces } = survey;
   const plan = planWallpaper(surfaces, survey);
   const entries = reviewSurfaces(surfaces);
-  const unsaved = survey !== untouched || (!name && surfaces.length > 0);
-  const change = (fields) => setSurvey({ ...survey, ...fields });
   const closeSheet = () => setSheet(null);
-
-  async function save(asName) {
-    const result = await surveys.saveSurvey({ ...survey, name: asName });
-    if (result.record) {
-      // A change made while the write was under way stays, and stays unsaved.
-      setSurvey((latest) => (latest === survey ? result.record : latest));
-      setUntouched((latest) => (latest === untouched ? result.record : latest));
-      notices.confirm("Survey saved");
-    }
-    return result;
-  }
 
   return (
     <Screen
@@ -69,7 +56,7 @@ export default function RoomSurveyScreen({ route: { params } }) {
         onPick={setSurface}
         header={
           <>
-            {params.warning && !name ? <Banner tone="caution" text={params.warning} /> : null}
+            {warning ? <Banner tone="caution" text={warning} /> : null}
             {surfaces.length > 0 && <SurveyResult surfaces={surfaces} entries={entries} plan={plan} />}
             <RollRow roll={survey} onPress={() => setSheet("roll")} />
           </>
@@ -88,7 +75,7 @@ export default function RoomSurveyScreen({ route: { params } }) {
       {sheet === "name" && (
         <NameSheet title="Name this survey" placeholder="Such as Living room" onSave={save} onClose={closeSheet} />
       )}
-      <UnsavedSurveyGuard unsaved={unsaved} />
+      <UnsavedSurveyGuard unsaved={unsaved} onDiscard={discard} />
     </Screen>
   );
 }

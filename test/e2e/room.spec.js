@@ -58,6 +58,31 @@ test("typed walls survive a failed save, and leaving asks first", async ({ app, 
   await expect(app.control(/^Hall, 10.0 m²/)).toBeVisible();
 });
 
+test("unsaved walls survive a kill, until they are saved or discarded", async ({ app, page }) => {
+  async function kill() {
+    await app.restart();
+    await app.open("room");
+  }
+
+  await addSurface(app, "wall", "4", "2.5");
+  await addSurface(app, "door", "0.9", "2");
+  await kill();
+  await app.tap("New survey, Not saved yet · 1 wall");
+  await expectResult(page, "8.2 m²", "2");
+  await saveSurveyAs(app, LONG_NAME);
+
+  await addSurface(app, "wall", "3");
+  await kill();
+  await app.audit("room-draft");
+  await app.tap(/^Oberammergau.*Unsaved changes · 2 walls/);
+  await expectResult(page, "15.7 m²", "4");
+  await app.tap("Back");
+  await app.tap("Discard");
+  await expect(app.control(/^Oberammergau.*8.2 m²/)).toBeVisible();
+  await kill();
+  await expect(app.control(/^Oberammergau/)).toHaveAccessibleName(/8.2 m²/);
+});
+
 test("bad sizes and a short roll are refused with the reason", async ({ app, page }) => {
   await app.tap("Add wall");
   await app.type("Height", "2.5");

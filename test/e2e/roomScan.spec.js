@@ -43,6 +43,18 @@ test("a scan is reviewed and saved, without its furniture", async ({ app, page }
   expect(survey.surfaces.map(({ type }) => type).join()).toBe("wall,wall,wall,wall,door,door,window");
 });
 
+test("a finished scan survives a kill, without its furniture", async ({ app, page }) => {
+  await startScan(app);
+  await app.tap("Finish");
+  await expectResult(page, "25.5 m²", "7");
+  await app.restart();
+  const drafts = await page.evaluate(() => window.phone.device.store.list("surveyDrafts"));
+  expect(JSON.stringify(drafts)).not.toMatch(/sofa|table/);
+  await app.open("room");
+  await app.tap("New survey, Not saved yet · 4 walls");
+  await expectResult(page, "25.5 m²", "7");
+});
+
 test("a failed scan leads to manual entry", async ({ app, page }) => {
   await startScan(app, { failScans: true });
   await app.sees("The scan did not work. Enter the walls by hand.");

@@ -61,11 +61,33 @@ test.each([{ failure: "failed" }, { failure: "unsupported" }, { json: "{" }])(
   },
 );
 
-test("reset empties the list and sweeps the scanner's files", async () => {
-  const { device, surveys } = start();
+test("a draft outlives the app and a failed save, and goes once it is saved", async () => {
+  const { device, surveys, attic } = start();
+  const afterRestart = () => createFakeDevice({ keyValues: device.keyValues }).store.list("surveyDrafts");
+  await surveys.keepDraft(attic, "Add what is missing by hand.");
+  device.keyValues.faults.capacityBytes = 0;
+  expect((await surveys.saveSurvey(attic)).error).toMatch("Not saved");
+  expect(await afterRestart()).toEqual([{ id: attic.id, survey: attic, warning: "Add what is missing by hand." }]);
+
+  device.keyValues.faults.capacityBytes = Infinity;
+  await surveys.saveSurvey(attic);
+  expect(await afterRestart()).toEqual([]);
+});
+
+test("a draft that cannot be kept says so", async () => {
+  const { device, surveys, notices, attic } = start();
+  device.keyValues.faults.write = true;
+  await surveys.keepDraft(attic);
+  expect(notices.getState().shown).toMatchObject([{ text: expect.stringContaining("Not saved") }]);
+});
+
+test("reset empties the lists and sweeps the scanner's files", async () => {
+  const { device, surveys, attic } = start();
   await addRoomSamples(device);
+  await surveys.keepDraft(attic);
   await surveys.load();
   expect(surveys.getState().records).toHaveLength(20);
   surveys.reset();
+  expect(surveys.drafts.getState().records).toEqual([]);
   expect([surveys.getState().records, device.roomScanner.clearings]).toEqual([[], 1]);
 });

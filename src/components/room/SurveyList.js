@@ -7,27 +7,36 @@ import { formatArea } from "../../utils/units.js";
 import EmptyState from "../EmptyState.js";
 import ListRow from "../ListRow.js";
 import RecordList from "../RecordList.js";
+import DraftRow from "./DraftRow.js";
 
 const EMPTY = { title: "No surveys yet", text: "Measure a room to get its wall area and the rolls of wallpaper." };
 
-/** The saved surveys, newest first. */
-export default function SurveyList({ header, onPick }) {
-  const { records, status } = useRecords(useAppState().surveys);
+/** The drafts, then the saved surveys, newest first. A draft stands in for its survey until it is saved or discarded. */
+export default function SurveyList({ header, onPick, onResume }) {
+  const { surveys } = useAppState();
+  const { records, status } = useRecords(surveys);
+  const { records: drafts } = useRecords(surveys.drafts);
   const [units] = useSetting("units");
+  const settled = records.filter((survey) => !drafts.some(({ id }) => id === survey.id));
+
   return (
     <RecordList
-      records={[...records].reverse()}
+      records={[...settled, ...drafts].reverse()}
       header={header}
-      renderRow={(survey) => (
-        <ListRow
-          icon={survey.source === "scan" ? "scan" : "cube"}
-          color="good"
-          title={survey.name}
-          detail={`${formatArea(survey.netAreaSqm, units)} · ${formatDate(survey.createdAt)}`}
-          value={formatCount(survey.rolls, "roll")}
-          onPress={() => onPick(survey)}
-        />
-      )}
+      renderRow={(record) =>
+        drafts.includes(record) ? (
+          <DraftRow survey={record.survey} onPress={() => onResume(record)} />
+        ) : (
+          <ListRow
+            icon={record.source === "scan" ? "scan" : "cube"}
+            color="good"
+            title={record.name}
+            detail={`${formatArea(record.netAreaSqm, units)} · ${formatDate(record.createdAt)}`}
+            value={formatCount(record.rolls, "roll")}
+            onPress={() => onPick(record)}
+          />
+        )
+      }
       empty={status === "ready" ? <EmptyState icon="cube" color="good" {...EMPTY} /> : null}
     />
   );

@@ -3,7 +3,7 @@ import { useState } from "react";
 import ConfirmSheet from "../ConfirmSheet.js";
 
 /** While `unsaved`, asks before the screen is left, whether by Back, the system's button or a swipe. */
-export default function UnsavedSurveyGuard({ unsaved }) {
+export default function UnsavedSurveyGuard({ unsaved, onDiscard }) {
   const navigation = useNavigation();
   const [departure, setDeparture] = useState(null);
   usePreventRemove(unsaved, ({ data }) => setDeparture(data.action));
@@ -15,7 +15,7 @@ export default function UnsavedSurveyGuard({ unsaved }) {
       text="Your changes to this survey will be lost."
       cancelLabel="Keep editing"
       confirmLabel="Discard"
-      onConfirm={() => navigation.dispatch(departure)}
+      onConfirm={() => onDiscard().then(() => navigation.dispatch(departure))}
       onClose={() => setDeparture(null)}
     />
   );
