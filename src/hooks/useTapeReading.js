@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useStore } from "zustand";
 import { readTape } from "../domain/measure/tape.js";
 import { useAppState } from "./useServices.js";
@@ -5,7 +6,9 @@ import useSetting from "./useSetting.js";
 
 /** The state of the AR tape, together with what readTape makes of it. */
 export default function useTapeReading() {
-  const tape = useStore(useAppState().tape);
+  const { tape } = useAppState();
+  const state = useStore(tape);
   const [heightM] = useSetting("tapeHeightM");
-  return { ...tape, ...readTape(tape, heightM) };
+  useEffect(() => void tape.load(), [tape]);
+  return { ...state, ...readTape(state, heightM) };
 }

@@ -2,19 +2,35 @@ import { createStore } from "zustand/vanilla";
 import { createLens } from "../domain/camera/projection.js";
 import { alignPhoto } from "../domain/measure/createHoldTracker.js";
 import { horizonProblem } from "../domain/measure/surface.js";
-import { isPoint, nextPoint, readTape, tapeProblem, typedStep, withoutKnown } from "../domain/measure/tape.js";
+import {
+  isPoint,
+  nextPoint,
+  readTape,
+  tapeProblem,
+  toMeasurement,
+  typedStep,
+  withoutKnown,
+} from "../domain/measure/tape.js";
 import { createQueue } from "../utils/createQueue.js";
 import { clamp } from "../utils/numbers.js";
+import { createTapeDraft } from "./createTapeDraft.js";
 
 /**
- * The AR tape in progress, in memory only: its `steps`, the frozen `frame` or null, the `selected` step that a nudge
- * moves, and the `shot` that is being taken, or null.
+ * The AR tape in progress: its `steps`, the frozen `frame` or null, the `selected` step that a nudge moves, and the
+ * `shot` that is being taken, or null. Its lengths are stored as they change; its picture is not.
  */
-export function createTape({ device, settings }, measurements) {
+export function createTape(context, measurements) {
+  const { device, settings } = context;
   const store = createStore(() => ({ steps: [], frame: null, selected: null, shot: null }));
   const { getState, setState } = store;
   const enqueue = createQueue();
   const read = () => readTape(getState(), settings.get("tapeHeightM"));
+
+  const draft = createTapeDraft(context, {
+    readSegments: () => read().segments,
+    onRestore: (segments) => setState(({ steps }) => ({ steps: [...segments, ...steps] })),
+  });
+  store.subscribe(({ steps }, before) => steps !== before.steps && draft.keep());
 
   function setSteps(steps, selected = steps.findLast(isPoint) ?? null) {
     const error = tapeProblem(getState().frame, steps);
@@ -68,22 +84,16 @@ export function createTape({ device, settings }, measurements) {
   }
 
   async function save(name) {
-    const { total, segments } = read();
-    if (!total) return { error: "There is no length to save yet." };
-    const { error } = await measurements.add({
-      kind: "ar",
-      name,
-      points: segments.flatMap(({ points }) => points),
-      valueMeters: total.lengthM,
-      areaSqm: null,
-      perimeterMeters: null,
-      margin: total.marginM,
-    });
+    const measurement = toMeasurement(read());
+    if (!measurement) return { error: "There is no length to save yet." };
+    const { error } = await measurements.add({ ...measurement, name });
     return error ? { error } : dropPicture([]);
   }
 
   return {
     ...store,
+    /** Brings back the lengths that were unsaved when the app last ended. */
+    load: draft.load,
     /** Takes the picture with the attitude of this instant, and marks `point` in it if one is given. */
     freeze,
     mark,

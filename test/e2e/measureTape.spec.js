@@ -134,7 +134,7 @@ test("only the open tab asks and runs, and Back leaves the hub with nothing on",
   await expect.poll(running).toEqual([]);
 });
 
-test("leaving deletes the frozen picture and keeps its lengths", async ({ app, page }) => {
+test("leaving deletes the frozen picture and keeps its lengths, as does a kill", async ({ app, page }) => {
   await page.evaluate(() => {
     window.discards = 0;
     window.phone.device.photoFiles.discard = async () => void window.discards++;
@@ -146,6 +146,9 @@ test("leaving deletes the frozen picture and keeps its lengths", async ({ app, p
   await app.tap("Back");
   await expect.poll(() => page.evaluate(() => window.discards)).toBe(1);
   await expect.poll(app.running).toEqual([]);
+  await app.open("measure");
+  expect(await totalM(page)).toBeCloseTo(TRUE_M.ef, 1);
+  await app.restart();
   await app.open("measure");
   expect(await totalM(page)).toBeCloseTo(TRUE_M.ef, 1);
 });

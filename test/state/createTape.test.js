@@ -1,5 +1,6 @@
 import { readTape } from "../../src/domain/measure/tape.js";
 import { createAppState } from "../../src/state/createAppState.js";
+import { deleteAllData } from "../../src/state/deleteAllData.js";
 import { createFakeDevice } from "../fakes/createFakeDevice.js";
 
 const PHOTO = { uri: "file:///cache/Camera/1.jpg", width: 3000, height: 4000 };
@@ -10,11 +11,14 @@ const SHOT = {
   takePhoto: async () => PHOTO,
 };
 
-function setUp() {
-  const device = createFakeDevice();
+const settle = () => new Promise(setImmediate);
+
+function setUp(device = createFakeDevice()) {
   const discard = jest.spyOn(device.photoFiles, "discard");
-  const { tape, settings } = createAppState(device);
+  const state = createAppState(device);
+  const { tape, settings } = state;
   return {
+    state,
     device,
     discard,
     tape,
@@ -106,4 +110,59 @@ test.each([
   await act(tape);
   expect(discard.mock.calls).toEqual([[PHOTO.uri]]);
   expect(tape.getState()).toMatchObject({ frame: null, shot: null });
+});
+
+describe("after a kill", () => {
+  async function kill({ device: { keyValues } }) {
+    await settle();
+    return setUp(createFakeDevice({ keyValues }));
+  }
+
+  async function killedAtThreeMetres() {
+    const run = setUp();
+    run.tape.addTyped(2);
+    await run.tape.scaleByHeight(1.3);
+    await run.tape.freeze(SHOT);
+    run.markAt(100, 500, 300);
+    return kill(run);
+  }
+
+  test("typed and measured lengths come back once, and can be undone", async () => {
+    const { tape, totalM } = await killedAtThreeMetres();
+    await Promise.all([tape.load(), tape.load()]);
+    expect(totalM()).toBeCloseTo(3);
+    tape.undo();
+    await tape.load();
+    expect(totalM()).toBe(2);
+  });
+
+  test("lengths that could not be read at first are not overwritten", async () => {
+    const run = await killedAtThreeMetres();
+    run.device.keyValues.faults.read = true;
+    expect(await run.tape.load()).toHaveProperty("error");
+    run.device.keyValues.faults.read = false;
+    run.tape.addTyped(4);
+    const { tape, totalM } = await kill(run);
+    await tape.load();
+    expect(totalM()).toBeCloseTo(7);
+  });
+
+  test.each([
+    ["saved", ({ tape }) => tape.load().then(() => tape.save("Hall"))],
+    ["cleared", ({ tape }) => tape.load().then(tape.reset)],
+  ])("a tape that was %s stays empty", async (_, act) => {
+    const run = await killedAtThreeMetres();
+    await act(run);
+    const { tape } = await kill(run);
+    await tape.load();
+    expect(tape.getState().steps).toEqual([]);
+  });
+
+  test("Delete all leaves no length behind", async () => {
+    const { device, state, tape } = await killedAtThreeMetres();
+    await tape.load();
+    await deleteAllData(device, state);
+    await settle();
+    expect([tape.getState().steps, device.keyValues.disk.size]).toEqual([[], 0]);
+  });
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { toMeasurement } from "../../domain/measure/tape.js";
 import { useAppState } from "../../hooks/useServices.js";
 import ConfirmSheet from "../ConfirmSheet.js";
 import ListRow from "../ListRow.js";
@@ -8,7 +9,7 @@ import ScaleSheet from "./ScaleSheet.js";
 import TypedLengthSheet from "./TypedLengthSheet.js";
 
 /** The tape's sheet of this `name`: "more", "scale", "typed", "clear", "save", or none. */
-export default function TapeSheets({ name, reading: { total, steps, scale }, blind, onOpen, onClose }) {
+export default function TapeSheets({ name, reading, blind, onOpen, onClose }) {
   const { tape } = useAppState();
   const navigation = useNavigation();
 
@@ -17,11 +18,10 @@ export default function TapeSheets({ name, reading: { total, steps, scale }, bli
     navigation.navigate("measurements");
   }
 
-  if (name === "scale") return <ScaleSheet scale={scale} onClose={onClose} />;
+  if (name === "scale") return <ScaleSheet scale={reading.scale} onClose={onClose} />;
   if (name === "typed") return <TypedLengthSheet onClose={onClose} />;
   if (name === "save") {
-    const measurement = { kind: "ar", valueMeters: total?.lengthM, margin: total?.marginM };
-    return <SaveMeasurementSheet measurement={measurement} onSave={tape.save} onClose={onClose} />;
+    return <SaveMeasurementSheet measurement={toMeasurement(reading)} onSave={tape.save} onClose={onClose} />;
   }
   if (name === "clear") {
     return (
@@ -42,7 +42,7 @@ export default function TapeSheets({ name, reading: { total, steps, scale }, bli
         icon="trash"
         color="danger"
         title="Clear the tape"
-        disabled={steps.length === 0}
+        disabled={reading.steps.length === 0}
         onPress={() => onOpen("clear")}
       />
       <ListRow inset icon="list" title="Saved measurements" onPress={showSaved} />

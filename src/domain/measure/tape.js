@@ -64,3 +64,14 @@ export function readTape({ frame, steps }, heightM) {
   const whole = segments.length > 0 && (scale || pairs.length === 0);
   return { scale, lines, segments, total: whole ? { lengthM: add("lengthM"), marginM: add("marginM") } : null };
 }
+
+/** The Measurement that a reading from readTape would be saved as, or null while it has no total. */
+export const toMeasurement = ({ total, segments }) =>
+  total && {
+    kind: "ar",
+    points: segments.flatMap(({ points }) => points),
+    valueMeters: total.lengthM,
+    areaSqm: null,
+    perimeterMeters: null,
+    margin: total.marginM,
+  };
