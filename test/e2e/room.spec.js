@@ -96,6 +96,9 @@ test("bad sizes and a short roll are refused with the reason", async ({ app, pag
 
   await app.tap("Change the wallpaper");
   await app.type("Roll length", "3");
+  await app.type("Pattern repeat", "4");
+  await app.sees("Add the unit, as in 4 cm.");
+  await expect(app.control("Done")).toBeDisabled();
   await app.type("Pattern repeat", "64 cm");
   await app.tap("Done");
   await app.sees("The roll is too short");

@@ -16,6 +16,10 @@ test.each([
       "2500mm",
       "  2,50   M ",
       "2.5 metres",
+      "2, 5",
+      "2 . 5 m",
+      "2 500 mm",
+      "2\u202F500 mm",
       "2 m 50",
       "2m50cm",
       "２．５",
@@ -24,9 +28,21 @@ test.each([
   ],
   [
     2.5019,
-    [`8' 2 1/2"`, `8'2 1/2"`, `8'-2 1/2"`, "8’ 2½”", "8′ 2,5″", "8' 2-1/2''", "8 FT 2.5 IN", "8 ft. 2.5 in.", `98.5"`],
+    [
+      `8' 2 1/2"`,
+      `8'2 1/2"`,
+      `8'-2 1/2"`,
+      "8’ 2½”",
+      "8′ 2,5″",
+      "8' 2-1/2''",
+      "8 FT 2.5 IN",
+      "8 ft. 2.5 in.",
+      `98.5"`,
+      "8 feet, 2 1 / 2 inches",
+    ],
   ],
   [0.01905, [`3/4"`, "¾ in", ".75 inch"]],
+  [0.079375, [`3.125"`, "3,125 in", `3 1/8"`]],
   [0.5, [",5", "0.500", "1/2 m"]],
   [2.7432, ["3 yd", "9 feet"]],
 ])("reads %p m however it is typed", (lengthM, texts) => {
@@ -40,10 +56,10 @@ test("a bare number follows the units setting, and a typed unit overrides it", (
 });
 
 test.each([
-  [
-    /Enter a length, such as/,
-    ["", " ", "m", "two", "2.5.1", "2 kg", "1e3", "Infinity", `1/0"`, `21/2"`, `8' 13"`, "2 m 3 in"],
-  ],
+  [/Enter a length, such as/, ["", " ", "m", "two", "2.5.1", "2 5", "2 50", "Infinity", `1/0"`]],
+  [/“(kg|e|x)” is not a unit/, ["2 KG", "1e3", "4 x 2.5 m"]],
+  [/space before the fraction/, [`21/2"`, `8' 113/16"`]],
+  [/up to 12 inches/, [`8' 13"`, "2 m 3 in", "2 m 500"]],
   [/cannot be negative/, ["-2", "−2,5 m", " - 3 ft"]],
   [/above zero/, ["0", "0,0 cm", `0' 0"`]],
   [/Too small/, ["0.1 mm"]],
@@ -63,6 +79,13 @@ test("text with two possible meanings is read only where the limits leave one", 
   expect(parseLength("2,500 mm", { minM: 0.1 })).toEqual({ lengthM: 2.5 });
   expect(parseLength("2,500 mm").error).toMatch(/could be .* or 2.50 m/);
   expect(parseLength("2 m 5").error).toMatch(/could be 2.05 m or 2.50 m/);
+});
+
+test("a bare number beyond maxBareM is asked for its unit", () => {
+  const read = (text, units) => parseLength(text, { units, maxBareM: 0.99 });
+  expect(read("2,5")).toEqual({ error: "Add the unit, as in 2,5 cm." });
+  expect(read("12", "imperial")).toEqual({ error: "Add the unit, as in 12 in." });
+  expect([read("0.64"), read("2.5 m"), read("10’")]).toEqual([0.64, 2.5, 3.048].map((lengthM) => ({ lengthM })));
 });
 
 test("any text gives a length within the limits or a message, and never throws", () => {

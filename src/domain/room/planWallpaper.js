@@ -4,7 +4,8 @@ export const DEFAULT_ROLL = { rollWidthM: 0.53, rollLengthM: 10.05, patternRepea
 export const ROLL_LIMITS = {
   rollWidthM: { minM: 0.05, maxM: 5 },
   rollLengthM: { minM: 0.5, maxM: 300 },
-  patternRepeatM: { minM: 0, maxM: 5 },
+  // Labels give the repeat in centimetres or inches.
+  patternRepeatM: { minM: 0, maxM: 5, maxBareM: 0.99 },
 };
 export const TRIM_M = 0.1;
 
