@@ -10,12 +10,17 @@ export function formatLandArea(areaSqm, units) {
   return `${(areaSqm / unitSqm).toFixed(areaSqm < unitSqm ? 3 : 2)} ${unit}`;
 }
 
+// formatLength keeps millimetres only below a metre.
+const formatExactly = (lengthM, units) =>
+  units === "metric" && lengthM >= 1 ? `${lengthM.toFixed(3).replace(/0$/, "")} m` : formatLength(lengthM, units);
+
 /** A tape length as `{ value, margin }`, without the digits that its margin would make meaningless. */
 export function formatTapeLength({ lengthM, marginM }, units) {
+  if (marginM === 0) return { value: formatExactly(lengthM, units), margin: "as typed" };
   const stepM = TAPE_STEPS_M[units][marginM < COARSE_FROM_MARGIN_M ? "fine" : "coarse"];
   return {
     value: formatLength(Math.round(lengthM / stepM) * stepM, units),
-    margin: marginM === 0 ? "as typed" : `±${formatLength(Math.ceil(marginM / stepM) * stepM, units)}`,
+    margin: `±${formatLength(Math.ceil(marginM / stepM) * stepM, units)}`,
   };
 }
 
