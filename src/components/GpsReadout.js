@@ -10,5 +10,5 @@ export default function GpsReadout() {
     if (signal === "live") return formatAccuracy(fix.accuracyM, units);
     return { stale: "Stale", off: "Off" }[signal] ?? "No fix";
   });
-  return <Readout label="GPS" value={accuracy} />;
+  return <Readout label="GPS" value={accuracy} testID="gps-accuracy" />;
 }

@@ -80,7 +80,7 @@ test("a distance keeps its running total through leaving and a restart, until di
   await openTab(app, "GPS distance");
   await app.set({ ...NE, accuracyM: 7 });
   await expect(shown(page, "walk-leg")).toHaveText("111 m");
-  await expect(shown(page, "walk-accuracy")).toHaveText("±7 m");
+  await expect(shown(page, "gps-accuracy")).toHaveText("±7 m");
   await walk(app, page, [NE]);
   await expect(shown(page, "measure-value")).toHaveText("222 m");
   await app.tap("Discard walk");
@@ -122,6 +122,7 @@ test("an old fix never becomes a point", async ({ app, page }) => {
   await app.sees("The last position is too old to use.");
   await ageFix(60_000);
   await app.sees("The GPS fix is stale");
+  await expect(shown(page, "gps-accuracy")).toHaveText("Stale");
   await expect(app.control("Start")).toBeDisabled();
   await expect(shown(page, "walk-points")).toHaveText("0");
 });

@@ -1,31 +1,26 @@
-import { useState } from "react";
+import useEditedLength from "../../hooks/useEditedLength.js";
 import { useAppState } from "../../hooks/useServices.js";
-import useSetting from "../../hooks/useSetting.js";
-import { parseLength } from "../../utils/parseLength.js";
 import FormSheet from "../FormSheet.js";
 import LengthField from "../LengthField.js";
 
 export default function TypedLengthSheet({ onClose }) {
   const { tape } = useAppState();
-  const [units] = useSetting("units");
-  const [text, setText] = useState("");
-  const { lengthM, error } = parseLength(text, { units });
+  const { lengthM, dirty, field } = useEditedLength();
 
   return (
     <FormSheet
       title="Type a length"
       submitLabel="Add"
-      canSubmit={!error}
-      dirty={text !== ""}
+      canSubmit={Boolean(lengthM)}
+      dirty={dirty}
       onSubmit={() => tape.addTyped(lengthM)}
       onClose={onClose}
     >
       <LengthField
         label="Length"
         hint="For what the camera cannot measure, such as an upright. It is added to the total."
-        value={text}
-        onChangeText={setText}
         autoFocus
+        {...field}
       />
     </FormSheet>
   );

@@ -2,7 +2,8 @@ import { useStore } from "zustand";
 import { distanceM } from "../../domain/geo/greatCircle.js";
 import { useAppState } from "../../hooks/useServices.js";
 import useSetting from "../../hooks/useSetting.js";
-import { formatAccuracy, formatDistance } from "../../utils/units.js";
+import { formatDistance } from "../../utils/units.js";
+import GpsReadout from "../GpsReadout.js";
 import Readout from "../Readout.js";
 import Row from "../Row.js";
 
@@ -19,7 +20,7 @@ export default function WalkReadouts({ points }) {
         value={fix && last ? formatDistance(distanceM(last, fix), units) : "–"}
         testID="walk-leg"
       />
-      <Readout label="GPS" value={fix ? formatAccuracy(fix.accuracyM, units) : "–"} testID="walk-accuracy" />
+      <GpsReadout />
     </Row>
   );
 }

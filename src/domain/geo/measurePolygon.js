@@ -1,5 +1,6 @@
 import { kinks } from "@turf/kinks";
 import { RADIANS, wrap180 } from "../angles.js";
+import { enclosedSqm } from "../shoelace.js";
 import { distanceM, EARTH_RADIUS_M } from "./greatCircle.js";
 
 const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
@@ -31,7 +32,7 @@ export function measurePolygon(points) {
   if (kinks({ type: "Polygon", coordinates: [ring] }).features.length > 0)
     return { error: "The outline crosses itself. Undo back to the crossing, or add the corners that are missing." };
 
-  const areaSqm = Math.abs(sum(plane.map(([x, y], index) => x * ring[index + 1][1] - y * ring[index + 1][0]))) / 2;
+  const areaSqm = enclosedSqm(plane);
   if (areaSqm < LEAST_AREA_SQM) return { error: "The corners lie in one line. Add one to the side of it." };
   return { areaSqm, perimeterM: pathLengthM([...corners, corners[0]]) };
 }

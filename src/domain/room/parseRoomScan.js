@@ -1,3 +1,4 @@
+import { enclosedSqm } from "../shoelace.js";
 import { isWall, isWithin, MAX_SURFACES, SIZE_LIMITS } from "./surfaces.js";
 
 const MAX_CHARACTERS = 50_000_000;
@@ -10,6 +11,7 @@ const LISTS = {
 };
 
 const listOf = (value) => (Array.isArray(value) ? value : []);
+const isCorner = (value) => Array.isArray(value) && Number.isFinite(value[0]) && Number.isFinite(value[1]);
 
 function readJson(text) {
   try {
@@ -19,22 +21,13 @@ function readJson(text) {
   }
 }
 
-/** The area inside corners of `[x, y, 0]`, or 0 if they are anything else. */
-function enclosedSqm(corners) {
-  if (!corners.every((corner) => Number.isFinite(corner?.[0]) && Number.isFinite(corner[1]))) return 0;
-  const twice = corners.reduce((sum, corner, index) => {
-    const before = corners.at(index - 1);
-    return sum + before[0] * corner[1] - corner[0] * before[1];
-  }, 0);
-  return Math.abs(twice) / 2;
-}
-
 function readShape(item, type) {
   const [widthM, heightM] = listOf(item?.dimensions);
   const shape = { widthM, heightM };
   if (!isWithin(shape, SIZE_LIMITS[type])) return null;
   // Where there is an outline, the dimensions are only the box around it.
-  const areaSqm = enclosedSqm(listOf(item.polygonCorners));
+  const corners = listOf(item.polygonCorners);
+  const areaSqm = corners.every(isCorner) ? enclosedSqm(corners) : 0;
   if (areaSqm > 0 && areaSqm < widthM * heightM * 0.9999) shape.outlineAreaSqm = areaSqm;
   if (type === "wall" && item.curve) shape.curved = true;
   return shape;
