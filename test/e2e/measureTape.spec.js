@@ -184,6 +184,8 @@ test("one hand: the tape", async ({ app, page }) => {
   await app.audit("tape-unscaled");
   await app.tap("Set scale");
   await app.audit("tape-scale");
+  await app.tap("Phone height", "radio");
+  await app.audit("tape-height");
   await app.tap("Cancel");
   await scaleByKnown(app, "0.5");
   await tapDots(page, dots, "cdab");
@@ -199,9 +201,11 @@ test("one hand: the tape's sheets", async ({ app }) => {
   await app.open("measure");
   await app.audit("tape-denied");
   await app.tap("Type a length");
-  await app.type("Length", "2,5");
+  await app.type("Length", "12 345 mm");
   await app.audit("tape-typed");
   await app.tap("Add");
+  await app.sees("12.345 m");
+  await app.audit("tape-total");
   await app.tap("More");
   await app.audit("tape-more");
   await app.tap("Clear the tape");

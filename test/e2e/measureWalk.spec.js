@@ -163,6 +163,8 @@ for (const [message, world] of Object.entries({
     await app.sees(message);
     await expect(app.control("Open settings")).toHaveCount(world.denied ? 1 : 0);
     await expect(app.control("Start")).toBeDisabled();
+    expect(await app.running()).toEqual([]);
+    await app.audit(`walk-${Object.keys(world)[0]}`);
     await app.tap("AR tape", "tab");
     await expect(app.control("Freeze")).toBeEnabled();
   });

@@ -136,6 +136,7 @@ test("fields and results follow imperial units", async ({ app, page }) => {
   await addSurface(app, "wall", "12", "8’ 2 1/2”");
   await expectResult(page, "98.5 ft²", "2");
   await app.sees(`7 strips of 8' 2 1/2"`);
+  await app.audit("room-imperial");
 });
 
 test("one hand: entering a room", async ({ app }) => {
@@ -153,6 +154,11 @@ test("one hand: changing a room", async ({ app }) => {
   await app.tap(/^Wallpaper/);
   await app.audit("room-roll");
   await app.tap("Cancel");
+  await app.tap("Save survey");
+  await app.type("Name", LONG_NAME);
+  await app.audit("room-name");
+  await app.tap("Cancel");
+  await app.tap("Discard");
   await app.tap("Back");
   await app.audit("room-leave");
   await app.tap("Keep editing");

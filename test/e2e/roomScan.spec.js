@@ -58,6 +58,7 @@ test("a finished scan survives a kill, without its furniture", async ({ app, pag
 test("a failed scan leads to manual entry", async ({ app, page }) => {
   await startScan(app, { failScans: true });
   await app.sees("The scan did not work. Enter the walls by hand.");
+  await app.audit("room-failed");
   await addSurface(app, "wall", "4", "2.5");
   await expectResult(page, "10.0 m²", "2");
 });
