@@ -183,7 +183,9 @@ describe("the half turn of a calibration", () => {
     stop();
     expect(device.sensors.running()).toEqual([]);
     level.start(() => {});
-    expect((await level.calibrate(first, await readAt(onTable(90)))).error).toMatch("turned about 90°");
+    expect((await level.calibrate(first, await readAt(onTable(90)))).error).toMatch(
+      /turned about 90°.*away from steel/,
+    );
   });
 });
 

@@ -12,6 +12,11 @@ const MAX_SLOPE_DEG = 5;
 const MAX_MISS_DEG = 15;
 // Putting the phone down again unturned can feign this much slope.
 const LEAST_TELLING_SLOPE_DEG = 0.1;
+// `doubtDeg` is how wrong each sensor may be about a half turn.
+const SENSORS = {
+  gyroscope: { doubtDeg: 5, advice: "Take both again." },
+  magnetometer: { doubtDeg: 20, advice: "Take both again, away from steel and magnets." },
+};
 
 /** Why the turn between two readings on a surface of this slope will not do, or null. */
 function turnProblem(first, second, surfaceDeg) {
@@ -21,9 +26,10 @@ function turnProblem(first, second, surfaceDeg) {
       ? "No turn was sensed, and both readings are the same. Use a surface that slopes a little, and turn the phone 180°."
       : null;
   }
-  const missDeg = 180 - turn.turnDeg - turn.doubtDeg;
+  const { doubtDeg, advice } = SENSORS[turn.sensor];
+  const missDeg = 180 - turn.turnDeg - doubtDeg;
   return missDeg > MAX_MISS_DEG || surfaceDeg * Math.sin((missDeg / 2) * RADIANS) > MAX_LEAK_DEG
-    ? `The phone turned about ${Math.round(turn.turnDeg)}° between the readings, not 180°. Take both again.`
+    ? `The phone turned about ${Math.round(turn.turnDeg)}° between the readings, not 180°. ${advice}`
     : null;
 }
 

@@ -4,8 +4,6 @@ import { quat, vec3 } from "gl-matrix";
 import { createTiltTracker, isSound } from "../heading/createTiltTracker.js";
 import { degreesApart } from "./faces.js";
 
-// How wrong each sensor may be about a half turn.
-const DOUBT_DEG = { gyroscope: 5, magnetometer: 20 };
 const LEAST_LEVEL_FIELD_UT = 5;
 
 /**
@@ -33,9 +31,9 @@ export function createTurnTracker() {
   };
 }
 
-/** The `{ turnDeg, doubtDeg }` from one mark to the next, or null if no sensor could tell. */
+/** The `{ turnDeg, sensor }` from one mark to the next, or null if no sensor could tell. */
 export function turnBetween(first, second) {
-  if (Number.isFinite(second.spunDeg)) return { turnDeg: second.spunDeg, doubtDeg: DOUBT_DEG.gyroscope };
+  if (Number.isFinite(second.spunDeg)) return { turnDeg: second.spunDeg, sensor: "gyroscope" };
   if (!first.east || !second.east) return null;
-  return { turnDeg: degreesApart(first.east, second.east), doubtDeg: DOUBT_DEG.magnetometer };
+  return { turnDeg: degreesApart(first.east, second.east), sensor: "magnetometer" };
 }
