@@ -47,12 +47,17 @@ export default function TapeScreen() {
     <View className="flex-1 justify-between bg-black" onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}>
       {blind ? (
         <Screen title="AR tape" dock={controls}>
-          {noTilt ? (
-            <Banner tone="caution" title="This phone has no tilt sensor" text="The tape needs it to find the floor." />
-          ) : (
-            <CameraNotice camera={camera} need="The tape measures in the camera's picture." />
-          )}
           <TypedTotal reading={reading} />
+          {noTilt ? (
+            <Banner
+              className="mt-auto"
+              tone="caution"
+              title="This phone has no tilt sensor"
+              text="The tape needs it to find the floor."
+            />
+          ) : (
+            <CameraNotice className="mt-auto" camera={camera} need="The tape measures in the camera's picture." />
+          )}
         </Screen>
       ) : (
         <>

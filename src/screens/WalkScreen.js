@@ -9,7 +9,7 @@ import PositionNotice from "../components/PositionNotice.js";
 import Screen from "../components/Screen.js";
 import { LEAST_POINTS, measureWalk } from "../domain/measure/walk.js";
 import useGps from "../hooks/useGps.js";
-import useIsMissing from "../hooks/useIsMissing.js";
+import usePositionProblem from "../hooks/usePositionProblem.js";
 import useRecords from "../hooks/useRecords.js";
 import { useAppState } from "../hooks/useServices.js";
 import useStayAwake from "../hooks/useStayAwake.js";
@@ -25,11 +25,13 @@ const FIRST_STEPS = {
 
 export default function WalkScreen({ route: { name: kind } }) {
   const { records, status } = useRecords(useAppState().walks);
-  const noGps = useIsMissing("gps");
+  const positionProblem = usePositionProblem();
+  const noGps = positionProblem === "missing";
   const [problem, setProblem] = useState(null);
   const points = pointsOf(records, kind);
   const result = measureWalk(kind, points);
   const warning = problem ?? (points.length >= LEAST_POINTS[kind] ? result.error : null);
+  const cannotStart = points.length === 0 && ["missing", "denied", "off"].includes(positionProblem);
   useGps({ enabled: !noGps });
   useStayAwake(points.length > 0);
 
@@ -38,15 +40,15 @@ export default function WalkScreen({ route: { name: kind } }) {
       title={KINDS[kind].label}
       dock={<WalkControls kind={kind} points={points} result={result} onResult={({ error }) => setProblem(error)} />}
     >
-      {noGps ? (
-        <Banner tone="caution" title="This phone has no GPS" text="The AR tape measures short lengths without it." />
-      ) : (
-        <PositionNotice need="Thumbrule needs your position to measure where you walk." />
-      )}
+      <PositionNotice
+        need="Thumbrule needs your position to measure where you walk."
+        className={cannotStart && "mt-auto"}
+        {...(noGps && { text: "The AR tape measures short lengths without it." })}
+      />
       {warning ? <Banner tone={problem ? "danger" : "caution"} text={warning} /> : null}
-      <WalkSummary kind={kind} points={points} result={result} />
+      {!cannotStart && <WalkSummary kind={kind} points={points} result={result} />}
       {points.length > 0 && <WalkSketch points={points} closed={kind === "gpsArea"} />}
-      {points.length === 0 && status === "ready" && !noGps && (
+      {points.length === 0 && status === "ready" && !cannotStart && (
         <EmptyState icon={KINDS[kind].icon} color="good" {...FIRST_STEPS[kind]} />
       )}
     </Screen>

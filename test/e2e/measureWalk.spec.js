@@ -163,12 +163,23 @@ for (const [message, world] of Object.entries({
     await app.sees(message);
     await expect(app.control("Open settings")).toHaveCount(world.denied ? 1 : 0);
     await expect(app.control("Start")).toBeDisabled();
+    await app.seesNo("Press Start");
     expect(await app.running()).toEqual([]);
     await app.audit(`walk-${Object.keys(world)[0]}`);
     await app.tap("AR tape", "tab");
     await expect(app.control("Freeze")).toBeEnabled();
   });
 }
+
+test("one hand: Open settings lies in the bottom 40% of each tab", async ({ app, page }) => {
+  await app.set({ denied: ["camera", "location"] });
+  await app.open("measure");
+  for (const tab of ["AR tape", "GPS distance"]) {
+    await app.tap(tab, "tab");
+    await expect(page.getByRole("heading", { name: tab })).toBeVisible();
+    expect((await app.control("Open settings").boundingBox()).y).toBeGreaterThan(0.6 * page.viewportSize().height);
+  }
+});
 
 test("one hand: a walk", async ({ app, page }) => {
   await openTab(app, "GPS distance");
