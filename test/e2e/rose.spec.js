@@ -127,6 +127,18 @@ test("the compass keeps the screen awake, and leaves nothing running", async ({ 
   await expect.poll(app.running).toEqual([]);
 });
 
+test("the drawings follow every change of theme while the phone turns", async ({ app, page }) => {
+  await app.set({ turnDegS: 60 });
+  await app.open("compass");
+  const icon = app.control("Back").locator("[dir=auto]");
+  for (let round = 0; round < 20; round += 1) {
+    await page.emulateMedia({ colorScheme: "dark" });
+    await expect(icon).toHaveCSS("color", "rgb(245, 245, 247)");
+    await page.emulateMedia({ colorScheme: "light" });
+    await expect(icon).toHaveCSS("color", "rgb(28, 28, 30)");
+  }
+});
+
 test("one hand: the rose and its targets", async ({ app, page }) => {
   await addPlaces(page, [{ name: LONG_NAME, lat: 48.1425, lon: 11.5826 }]);
   await app.set({ headingDeg: 308 });
