@@ -96,8 +96,8 @@ module.exports = {
     [
       "expo-build-properties",
       {
-        // Built with Xcode 27, an app without scene support stops at launch.
-        ios: { deploymentTarget: "17.0", enableSceneSupport: true },
+        // Xcode 27 needs `enableSceneSupport`, under which a geofence that wakes the closed app starts no JavaScript.
+        ios: { deploymentTarget: "17.0" },
         android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] },
       },
     ],

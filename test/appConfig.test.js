@@ -103,9 +103,8 @@ test.each(["camera", "camera.autofocus", "location", "microphone"])(
   },
 );
 
-test("iOS starts through a scene, as its version 27 demands", () => {
-  const [scene] = release.plist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
-  expect(scene.UISceneDelegateClassName).toBe("EXExpoAppSceneDelegate");
+test("iOS starts JavaScript without waiting for a scene, so that a geofence can wake the closed app", () => {
+  expect(release.plist.UIApplicationSceneManifest).toBeUndefined();
 });
 
 test("a development build can reach Metro", () => {
