@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { formatCoordinate } from "../domain/geo/formatCoordinate.js";
 import { parseCoordinate } from "../domain/geo/parseCoordinate.js";
@@ -30,6 +30,9 @@ export default function CoordinateField({ label = "Coordinate", value, onChangeT
   const input = useRef(null);
   // Counted from the end of the text, so that typing at the caret does not move it.
   const fromEnd = useRef({ start: 0, end: 0 });
+  // Android's selection event has no text, and can follow a keystroke before `value` does.
+  const latest = useRef(value);
+  useLayoutEffect(() => void (latest.current = value), [value]);
   const [selection, setSelection] = useState(undefined);
   const reading = value.trim() ? parseCoordinate(value) : null;
 
@@ -42,7 +45,7 @@ export default function CoordinateField({ label = "Coordinate", value, onChangeT
   }
 
   function followCaret({ nativeEvent }) {
-    const toEnd = (index) => Math.max(0, (nativeEvent.text ?? value).length - index);
+    const toEnd = (index) => Math.max(0, (nativeEvent.text ?? latest.current).length - index);
     fromEnd.current = { start: toEnd(nativeEvent.selection.start), end: toEnd(nativeEvent.selection.end) };
     setSelection(undefined);
   }
@@ -55,6 +58,7 @@ export default function CoordinateField({ label = "Coordinate", value, onChangeT
         label={label}
         value={value}
         onChangeText={(text) => {
+          latest.current = text;
           setSelection(undefined);
           onChangeText(text);
         }}
