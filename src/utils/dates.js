@@ -12,6 +12,9 @@ export const formatDate = (at) => format(at, "d MMM yyyy");
 export const formatLongDay = (at) => format(at, "EEEE d MMMM");
 export const formatDateTime = (at) => format(at, "d MMM yyyy, HH:mm");
 
+/** Epoch milliseconds, rounded down to the minute or to another step. */
+export const floorTime = (atMs, stepMs = MINUTE_MS) => Math.floor(atMs / stepMs) * stepMs;
+
 export const nearestMinute = (at) => Math.round(at / MINUTE_MS) * MINUTE_MS;
 
 const twoDigits = (value) => String(value).padStart(2, "0");

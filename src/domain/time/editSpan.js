@@ -2,8 +2,7 @@
 // it would lose its seconds, and a whole hour on the night when the clocks go back.
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { formatDateTime, formatTime, HOUR_MS } from "../../utils/dates.js";
-import { wholeMinute } from "./spans.js";
+import { floorTime, formatDateTime, formatTime, HOUR_MS } from "../../utils/dates.js";
 
 const onDay = (day, time) => new Date(day).setHours(time.getHours(), time.getMinutes(), 0, 0);
 const sameTime = (a, b) => formatTime(a) === formatTime(b);
@@ -12,10 +11,10 @@ const sameTime = (a, b) => formatTime(a) === formatTime(b);
 function nextShowing(time, fromMs) {
   const firstMs = onDay(fromMs, time);
   const today = sameTime(firstMs + HOUR_MS, time) ? [firstMs, firstMs + HOUR_MS] : [firstMs];
-  return today.find((atMs) => atMs >= wholeMinute(fromMs)) ?? onDay(addDays(fromMs, 1), time);
+  return today.find((atMs) => atMs >= floorTime(fromMs)) ?? onDay(addDays(fromMs, 1), time);
 }
 
-export const lastHour = (nowMs) => ({ startMs: wholeMinute(nowMs) - HOUR_MS, endMs: wholeMinute(nowMs) });
+export const lastHour = (nowMs) => ({ startMs: floorTime(nowMs) - HOUR_MS, endMs: floorTime(nowMs) });
 
 export function withDay(span, day) {
   const days = differenceInCalendarDays(day, span.startMs);

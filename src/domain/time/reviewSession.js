@@ -1,9 +1,10 @@
-import { formatSession, spanOf, toIso, wholeMinute } from "./spans.js";
+import { floorTime } from "../../utils/dates.js";
+import { formatSession, spanOf, toIso } from "./spans.js";
 
 /** A picked "12:00" follows on from a timer that stopped at 12:00:40, since both read the same. */
 function followOn({ startMs, endMs }, others) {
   const ends = others.map((other) => spanOf(other).endMs);
-  return Math.max(startMs, ...ends.filter((atMs) => wholeMinute(atMs) === startMs && atMs < endMs));
+  return Math.max(startMs, ...ends.filter((atMs) => floorTime(atMs) === startMs && atMs < endMs));
 }
 
 /**

@@ -2,16 +2,14 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
-import { formatDay, formatTime, MINUTE_MS } from "../../utils/dates.js";
+import { floorTime, formatDay, formatTime } from "../../utils/dates.js";
 
 export const toIso = (atMs) => new Date(atMs).toISOString();
 
 export const spanOf = ({ start, end }) => ({ startMs: Date.parse(start), endMs: end ? Date.parse(end) : Infinity });
 
-export const wholeMinute = (atMs) => Math.floor(atMs / MINUTE_MS) * MINUTE_MS;
-
 /** The time between the two minutes that are shown, so that a client who checks a row or a total finds it right. */
-export const workedMs = ({ startMs, endMs }) => Math.max(0, wholeMinute(endMs) - wholeMinute(startMs));
+export const workedMs = ({ startMs, endMs }) => Math.max(0, floorTime(endMs) - floorTime(startMs));
 
 export const formatWorkDay = (at) => format(at, "EEE d MMM yyyy");
 
