@@ -1,21 +1,11 @@
-import { createStore } from "../../src/device/createStore.js";
 import { createAppState } from "../../src/state/createAppState.js";
-import { createFakeFiles } from "../fakes/createFakeFiles.js";
-import { createFakeKeyValues } from "../fakes/createFakeKeyValues.js";
-import { createFakeMeter } from "../fakes/createFakeMeter.js";
-import { createFakeSystem } from "../fakes/createFakeSystem.js";
+import { createHeadlessDevice } from "../fakes/createHeadlessDevice.js";
 
 const settle = () => new Promise((resolve) => setImmediate(resolve));
 
 /** The app's state with no screen, for logging noise faster than real time. It loads in plain Node. */
-export function createNoiseRig(keyValues = createFakeKeyValues()) {
-  const device = {
-    ...createFakeSystem(),
-    keyValues,
-    store: createStore(keyValues),
-    meter: createFakeMeter(),
-    files: createFakeFiles(),
-  };
+export function createNoiseRig(keyValues) {
+  const device = createHeadlessDevice({ keyValues });
   const state = createAppState(device);
   return {
     ...state,
@@ -28,7 +18,7 @@ export function createNoiseRig(keyValues = createFakeKeyValues()) {
       }
     },
     /** The app after a kill. */
-    restart: () => createNoiseRig(keyValues),
+    restart: () => createNoiseRig(device.keyValues),
     listLogs: () => state.noise.logs.load().then(() => state.noise.logs.getState().records),
     async exportLines(log) {
       const { error } = await state.noise.logs.shareCsv(log.id);
