@@ -4,6 +4,19 @@ import { Refusal } from "../utils/Refusal.js";
 
 // Without it, Excel reads UTF-8 as a legacy code page.
 const BYTE_ORDER_MARK = "\uFEFF";
+// A pause can cost a whole frame, so one after every batch would make a long export several times slower.
+const WORK_BETWEEN_PAUSES_MS = 50;
+
+/** Passes the items on, and every so often lets touches and drawing have their turn. */
+async function* withPauses(items) {
+  let resumedMs = performance.now();
+  for await (const item of items) {
+    yield item;
+    if (performance.now() - resumedMs < WORK_BETWEEN_PAUSES_MS) continue;
+    await new Promise((resolve) => setTimeout(resolve));
+    resumedMs = performance.now();
+  }
+}
 
 /** Writes a file and opens the share sheet on it. Each action resolves to `{}` or `{ error }`. */
 export function createExporter({ device: { files, region } }) {
@@ -29,7 +42,7 @@ export function createExporter({ device: { files, region } }) {
   async function* csvPieces(batches) {
     const { decimalSeparator } = region.read();
     yield BYTE_ORDER_MARK;
-    for await (const rows of batches) yield formatCsv(rows, decimalSeparator);
+    for await (const rows of withPauses(batches)) if (rows.length > 0) yield formatCsv(rows, decimalSeparator);
   }
 
   return {

@@ -94,7 +94,7 @@ export function createJobs(context) {
     /** Shares what buildTimesheet returned, as "csv" or "pdf". */
     shareTimesheet(timesheet, format) {
       const [title, region] = [timesheetTitle(timesheet), device.region.read()];
-      if (format === "csv") return exporter.shareCsv(title, [timesheetRows(timesheet)]);
+      if (format === "csv") return exporter.shareCsv(title, timesheetRows(timesheet));
       return exporter.sharePdf(title, timesheetPage(timesheet, region), paperFor(region.regionCode));
     },
 

@@ -4,8 +4,14 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 86_400_000;
 
+const twoDigits = (value) => String(value).padStart(2, "0");
+
 // Each takes a Date, epoch milliseconds or an ISO string, and answers in the phone's time zone.
-export const formatTime = (at) => format(at, "HH:mm");
+export function formatTime(at) {
+  // Without a pattern to parse, since a timesheet asks for thousands.
+  const date = new Date(at);
+  return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
+}
 export const formatDayMonth = (at) => format(at, "d MMM");
 export const formatDay = (at) => format(at, "EEE d MMM");
 export const formatDate = (at) => format(at, "d MMM yyyy");
@@ -16,8 +22,6 @@ export const formatDateTime = (at) => format(at, "d MMM yyyy, HH:mm");
 export const floorTime = (atMs, stepMs = MINUTE_MS) => Math.floor(atMs / stepMs) * stepMs;
 
 export const nearestMinute = (at) => Math.round(at / MINUTE_MS) * MINUTE_MS;
-
-const twoDigits = (value) => String(value).padStart(2, "0");
 
 /** "7 h 30 min", to the nearest minute. */
 export function formatDuration(durationMs) {

@@ -62,3 +62,15 @@ test("a double tap opens one share sheet", async () => {
   expect(results).toEqual([{}, { error: expect.stringContaining("still open") }]);
   expect(files.shared).toHaveLength(1);
 });
+
+test("other work gets its turn during a long export", async () => {
+  let [nowMs, served] = [0, false];
+  const clock = jest.spyOn(performance, "now").mockImplementation(() => nowMs);
+  function* slowBatches() {
+    setTimeout(() => (served = true));
+    for (; nowMs <= 100; nowMs += 20) yield [[served ? "after" : "before"]];
+  }
+  await exporter.shareCsv("Log", slowBatches());
+  clock.mockRestore();
+  expect(files.shared[0].text).toMatch(/^\uFEFF(before\r\n)+(after\r\n)+$/);
+});

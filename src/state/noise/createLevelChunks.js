@@ -30,7 +30,8 @@ export function createLevelChunks(store) {
         const name = nameOf(log.id, index);
         const chunk = stored.has(name) ? await store.get(name, RECORD_ID).catch(orGap) : null;
         const length = Math.min(CHUNK_LEVELS, count - index * CHUNK_LEVELS);
-        yield Array.from({ length }, (_, slot) => fromTenths(chunk?.tenthsDb?.[slot]));
+        const levelsDb = Array.isArray(chunk?.tenthsDb) ? chunk.tenthsDb.slice(0, length).map(fromTenths) : [];
+        yield levelsDb.concat(Array(length - levelsDb.length).fill(null));
       }
     },
 
