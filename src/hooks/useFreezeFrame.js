@@ -1,5 +1,8 @@
 import { useEffect, useRef, useState } from "react";
+import { alignPhoto } from "../domain/measure/createHoldTracker.js";
 import { NOT_TAKEN } from "../state/createPhotos.js";
+import useHold from "./useHold.js";
+import useIsMissing from "./useIsMissing.js";
 import { useAppState, useDevice } from "./useServices.js";
 import useSubmit from "./useSubmit.js";
 
@@ -10,6 +13,8 @@ import useSubmit from "./useSubmit.js";
 export default function useFreezeFrame(camera) {
   const { photos, notices } = useAppState();
   const { clock, photoFiles } = useDevice();
+  const noTilt = useIsMissing("accelerometer");
+  const readHold = useHold({ enabled: camera.status === "ready" && !noTilt });
   const [picture, setPicture] = useState(null);
   const [handedIn, setHandedIn] = useState(null);
   const mounted = useRef(false);
@@ -25,9 +30,18 @@ export default function useFreezeFrame(camera) {
     };
   }, [picture, photoFiles]);
 
+  // The camera turns a photo upright, but the display stays as it is, so the photo is shown turned back.
+  async function takeStill() {
+    const hold = readHold();
+    const photo = await camera.takePhoto();
+    // One hold for before and after, since a hand that sways is no reason to refuse here.
+    const { turnDeg = 0 } = hold ? alignPhoto(photo, hold, hold) : {};
+    return { ...photo, turnDeg, atMs: clock.now() };
+  }
+
   const { submit: freeze } = useSubmit(
-    () => camera.takePhoto().catch(() => notices.report({ error: NOT_TAKEN })),
-    (taken) => (mounted.current ? setPicture({ ...taken, atMs: clock.now() }) : photoFiles.discard(taken.uri)),
+    () => takeStill().catch(() => notices.report({ error: NOT_TAKEN })),
+    (taken) => (mounted.current ? setPicture(taken) : photoFiles.discard(taken.uri)),
   );
 
   async function save() {

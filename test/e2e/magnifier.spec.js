@@ -1,4 +1,5 @@
 import { expect, test } from "./support/app.js";
+import { inspectPhoto } from "./support/inspectPhoto.js";
 import { aimAtTestCard, nearColor, savedPhoto } from "./support/photos.js";
 
 const zoomOf = async (page) => Number(await page.getByTestId("camera-preview").getAttribute("data-zoom"));
@@ -36,6 +37,7 @@ test("a camera that did not start can be tried again", async ({ app, page }) => 
   await page.evaluate(() => (window.phone.device.camera.broken = true));
   await app.open("magnifier");
   await app.sees("The camera did not start");
+  await app.audit("magnifier-failed");
   await page.evaluate(() => (window.phone.device.camera.broken = false));
   await app.tap("Try again");
   await expect(app.control("Freeze")).toBeEnabled();
@@ -82,6 +84,46 @@ test("saving while frozen saves the frozen picture, once, and not the live one",
   expect(await savedPhoto(page, 2)).toMatchObject({ width: 3000, height: 4000 });
   await app.tap("Back");
   await expect.poll(app.running).toEqual([]);
+});
+
+for (const rollDeg of [90, -90, 180]) {
+  test(`frozen with the phone rolled by ${rollDeg}°, the picture lies as the live one did`, async ({ app, page }) => {
+    const points = [0.1, 0.65].flatMap((y) => [
+      [0.05, y],
+      [0.95, y],
+    ]);
+    async function colorsOnScreen() {
+      const uri = `data:image/png;base64,${(await page.screenshot()).toString("base64")}`;
+      return (await page.evaluate(inspectPhoto, { uri, points })).colors;
+    }
+
+    await app.set({ tiltDeg: 90, headingDeg: 90, rollDeg, noisy: false });
+    await app.open("magnifier");
+    await page.waitForTimeout(1000);
+    const live = await colorsOnScreen();
+    expect(new Set(live.map(String)).size).toBeGreaterThan(1);
+    await app.tap("Freeze");
+    await app.sees("Frozen");
+    await app.set({ rollDeg: 0 });
+    await expect.poll(colorsOnScreen).toEqual(live.map((color) => nearColor(...color)));
+  });
+}
+
+test("without a tilt sensor, a sideways picture still freezes, and is shown whole", async ({ app, page }) => {
+  await app.set({ missing: ["accelerometer"] });
+  await app.open("magnifier");
+  await aimAtTestCard(page, { width: 2000, height: 1500 });
+  await app.tap("Freeze");
+  await expect(page.getByTestId("frozen-picture").locator("div")).toHaveCSS("background-size", "contain");
+});
+
+test("one hand: magnifier frozen on its side", async ({ app, page }) => {
+  await app.set({ tiltDeg: 92, headingDeg: 248, rollDeg: 90 });
+  await app.open("magnifier");
+  await page.waitForTimeout(1000);
+  await app.tap("Freeze");
+  await app.sees("Frozen");
+  await app.audit("magnifier-sideways");
 });
 
 test("one hand: magnifier", async ({ app }) => {
