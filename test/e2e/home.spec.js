@@ -42,6 +42,40 @@ test("the last-used tool comes first, also after a restart, and the drawer lists
   await app.audit("drawer");
 });
 
+test("with large type on a narrow phone, no tile's name is cut or touches the lead tile's edge", async ({
+  app,
+  page,
+}) => {
+  // In fractions of a pixel, since less than one is enough for an ellipsis.
+  const measureNames = (all) =>
+    all.map((tile) => {
+      const [name, letters] = [tile.querySelector("[dir=auto]:not([aria-hidden])"), document.createRange()];
+      letters.selectNodeContents(name);
+      const roomIn = (box) => box.getBoundingClientRect().right - letters.getBoundingClientRect().right;
+      return { name: name.textContent, spare: roomIn(name), margin: roomIn(tile) };
+    });
+
+  await app.set({ fontScale: 2 });
+  for (const [tool, name] of Object.entries({ noise: "Noise meter", room: "Room survey", light: "Light & Photo" })) {
+    await app.open(tool);
+    await app.tap("Back");
+    for (const size of [
+      { width: 360, height: 640 },
+      { width: 360, height: 800 },
+      { width: 390, height: 844 },
+    ]) {
+      await page.setViewportSize(size);
+      await expect(async () => {
+        expect((await tiles(page).first().boundingBox()).y).toBeCloseTo(size.height / 2, -1.5);
+        const names = await tiles(page).evaluateAll(measureNames);
+        expect(names.filter(({ spare }) => spare < -0.01)).toEqual([]);
+        expect(names[0].name).toBe(name);
+        expect(names[0].margin).toBeGreaterThanOrEqual(8);
+      }).toPass({ timeout: 8000 });
+    }
+  }
+});
+
 for (const [sensor, reason, disabled] of [
   ["magnetometer", "No compass sensor", ["Compass"]],
   ["accelerometer", "No tilt sensor", ["Compass", "Level"]],

@@ -1,3 +1,4 @@
+import { useFrameSize } from "@react-navigation/elements";
 import { View } from "react-native";
 import useIsShortPhone from "../../hooks/useIsShortPhone.js";
 import Icon from "../Icon.js";
@@ -8,6 +9,8 @@ import Touchable from "../Touchable.js";
 /** One tool on Home. The `lead` tile is twice as wide and carries a `note`. */
 export default function ToolTile({ tool, lead, note, onPress }) {
   const short = useIsShortPhone();
+  // Below this width, the longest name in large type leaves no room for a large icon.
+  const narrow = useFrameSize((frame) => frame.width < 390);
   const control = { testID: `tool-${tool.id}`, label: tool.name, onPress };
 
   if (tool.unavailable) {
@@ -30,8 +33,8 @@ export default function ToolTile({ tool, lead, note, onPress }) {
 
   if (lead) {
     return (
-      <Touchable {...control} className="flex-1 flex-row items-center gap-2.5 rounded-card bg-action pl-3">
-        <Icon name={tool.icon} color="on-action" size={short ? 36 : 44} />
+      <Touchable {...control} className="flex-1 flex-row items-center gap-2 rounded-card bg-action pl-3 pr-2">
+        <Icon name={tool.icon} color="on-action" size={narrow ? 30 : 44} />
         <View className="flex-1">
           <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit className="text-on-action">
             {tool.name}
