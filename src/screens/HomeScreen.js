@@ -17,7 +17,7 @@ export default function HomeScreen({ navigation, tools }) {
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <ScrollView className="flex-1" contentContainerClassName="gap-4 px-3 pt-6">
+      <ScrollView className="flex-1" contentContainerClassName="gap-3 px-3 pb-2 pt-6">
         <Row className="items-start pl-2">
           <View className="flex-1 gap-1">
             <Text variant="title" role="heading">

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import BackButton from "../components/BackButton.js";
 import Button from "../components/Button.js";
+import DepartureBanner from "../components/jobs/DepartureBanner.js";
 import JobActionsSheet from "../components/jobs/JobActionsSheet.js";
 import JobSummary from "../components/jobs/JobSummary.js";
 import SessionList from "../components/jobs/SessionList.js";
@@ -31,7 +32,7 @@ export default function JobScreen({ navigation, route }) {
         <>
           <Row>
             <Button label="Add session" icon="add" wide onPress={() => setSheet("add")} />
-            <Button label="Timesheet" icon="share-outline" wide onPress={() => setSheet("timesheet")} />
+            <Button label="Timesheet" wide onPress={() => setSheet("timesheet")} />
           </Row>
           <Row>
             <BackButton />
@@ -42,6 +43,7 @@ export default function JobScreen({ navigation, route }) {
       }
     >
       <SessionList job={job} header={<JobSummary job={job} />} onPick={setSession} />
+      <DepartureBanner session={running} />
       {session && <SessionSheet job={job} session={session} onClose={() => setSession(null)} />}
       {sheet === "add" && <SessionSheet job={job} onClose={close} />}
       {sheet === "actions" && <JobActionsSheet job={job} onClose={close} />}

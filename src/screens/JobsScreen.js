@@ -1,6 +1,7 @@
 import { useState } from "react";
 import BackButton from "../components/BackButton.js";
 import Button from "../components/Button.js";
+import DepartureBanner from "../components/jobs/DepartureBanner.js";
 import JobList from "../components/jobs/JobList.js";
 import JobSheet from "../components/jobs/JobSheet.js";
 import TimerBar from "../components/jobs/TimerBar.js";
@@ -10,7 +11,7 @@ import Screen from "../components/Screen.js";
 import useJobs from "../hooks/useJobs.js";
 
 export default function JobsScreen({ navigation }) {
-  const { jobs } = useJobs();
+  const { jobs, running } = useJobs();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
 
@@ -36,6 +37,7 @@ export default function JobsScreen({ navigation }) {
       }
     >
       <JobList onPick={(job) => navigation.navigate("job", { jobId: job.id })} />
+      <DepartureBanner session={running} />
       {sheet === "add" && <JobSheet onClose={close} />}
       {sheet === "timesheet" && <TimesheetSheet title="Timesheet for all jobs" jobs={jobs} onClose={close} />}
     </Screen>

@@ -82,6 +82,25 @@ test("coming back withdraws the reminder, and the next one can be answered in th
   await expect.poll(app.running).toEqual([]);
 });
 
+test("on a small phone, the answer to leaving needs no scroll, and in Jobs it lies just above the dock", async ({
+  app,
+  page,
+}) => {
+  const answer = app.control("End session at 16:02");
+  await startOnSite(app, page, LONG_NAME);
+  await moveAt(app, "16:02", FIVE_KM_NORTH);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.set({ fontScale: 2 });
+  for (const title of [LONG_NAME, "Jobs"]) {
+    await expect(app.control(title, "heading")).toBeVisible();
+    await expect(answer).toBeInViewport({ ratio: 1 });
+    expect((await answer.boundingBox()).y).toBeGreaterThan(640 * 0.6);
+    await app.tap("Back");
+  }
+  await expect(app.control("Thumbrule", "heading")).toBeInViewport({ ratio: 1 });
+  await expect(answer).toBeInViewport({ ratio: 1 });
+});
+
 for (const [world, title, offersSettings] of [
   [{ denied: ["location"] }, "Location access is off", true],
   [{ denied: ["backgroundLocation"] }, "Background location is off", true],
@@ -124,6 +143,17 @@ test("a site's radius has a least size, and the site can be removed", async ({ a
   await expect.poll(app.running).toEqual([]);
 });
 
+test("one hand: a site can be typed with location denied", async ({ app }) => {
+  await app.set({ denied: ["location"] });
+  await openNewJob(app);
+  await app.tap(/^Add site/);
+  await app.sees("or enter the site here");
+  await app.audit("job-site-denied");
+  await app.type("Coordinate", "48°08’30” n  11°34’30” e");
+  await app.tap("Save");
+  await app.sees("48.141667, 11.575");
+});
+
 test("one hand: the site and its reminder", async ({ app, page }) => {
   await app.set({ denied: ["backgroundLocation"] });
   await openNewJob(app, LONG_NAME);
@@ -141,6 +171,8 @@ test("one hand: the site and its reminder", async ({ app, page }) => {
   await seenOnSite(page);
   await moveAt(app, "16:02", FIVE_KM_NORTH);
   await app.audit("job-left");
+  await app.tap("Back");
+  await app.audit("jobs-left");
   await app.restart();
   await app.audit("jobs-home-left");
 });

@@ -4,17 +4,23 @@ import { useAppState } from "../../hooks/useServices.js";
 import { formatTime, MINUTE_MS } from "../../utils/dates.js";
 import Banner from "../Banner.js";
 
-/** The reminder's twin on screen, for a user who opened the app instead of pressing the notification's action. */
-export default function DepartureBanner({ session: { id, presence } }) {
+/**
+ * The reminder's twin on screen, for a user who opened the app instead of pressing the notification's action.
+ * It shows only while there is a running `session` whose site has been left.
+ */
+export default function DepartureBanner({ session }) {
   const { jobs, notices } = useAppState();
   const nowMs = useNow(MINUTE_MS);
-  const stop = () => jobs.stopTimer(id, Date.parse(presence.leftAt)).then(notices.report);
+  const leftAt = session?.presence?.leftAt;
+  if (!leftAt) return null;
+
+  const stop = () => jobs.stopTimer(session.id, Date.parse(leftAt)).then(notices.report);
   return (
     <Banner
       tone="caution"
-      title={`You left the site at ${formatMoment(presence.leftAt, nowMs)}`}
+      title={`You left the site at ${formatMoment(leftAt, nowMs)}`}
       text="The timer is still running."
-      action={{ label: `End session at ${formatTime(presence.leftAt)}`, run: stop }}
+      action={{ label: `End session at ${formatTime(leftAt)}`, run: stop }}
     />
   );
 }

@@ -8,7 +8,6 @@ import EmptyState from "../EmptyState.js";
 import ListRow from "../ListRow.js";
 import RecordList from "../RecordList.js";
 import Row from "../Row.js";
-import DepartureBanner from "./DepartureBanner.js";
 import TimerButton from "./TimerButton.js";
 
 const EMPTY = {
@@ -52,7 +51,6 @@ export default function JobList({ onPick }) {
   return (
     <RecordList
       records={inListOrder(jobs)}
-      header={running?.presence?.leftAt ? <DepartureBanner session={running} /> : null}
       renderRow={renderRow}
       empty={status === "loading" ? null : <EmptyState {...EMPTY[status]} />}
     />

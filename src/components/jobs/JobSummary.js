@@ -6,7 +6,6 @@ import useNow from "../../hooks/useNow.js";
 import { formatDuration, MINUTE_MS } from "../../utils/dates.js";
 import Card from "../Card.js";
 import Text from "../Text.js";
-import DepartureBanner from "./DepartureBanner.js";
 import ReminderSwitch from "./ReminderSwitch.js";
 import SiteRow from "./SiteRow.js";
 import Stopwatch from "./Stopwatch.js";
@@ -19,7 +18,6 @@ export default function JobSummary({ job }) {
 
   return (
     <View className="gap-2">
-      {running?.presence?.leftAt ? <DepartureBanner session={running} /> : null}
       <Card className="items-center gap-0">
         {running ? <Stopwatch session={running} variant="figure" /> : <Text variant="title">{total}</Text>}
         {running ? (

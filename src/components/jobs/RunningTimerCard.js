@@ -17,6 +17,7 @@ export default function RunningTimerCard() {
 
   return (
     <>
+      <DepartureBanner session={running} />
       <ListRow
         icon="time"
         color="moon"
@@ -26,7 +27,6 @@ export default function RunningTimerCard() {
         className="py-4 pr-3.5"
         onPress={() => navigation.navigate("job", { jobId: job.id })}
       />
-      {running.presence?.leftAt ? <DepartureBanner session={running} /> : null}
     </>
   );
 }
