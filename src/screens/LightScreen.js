@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useStore } from "zustand";
 import BackButton from "../components/BackButton.js";
 import Button from "../components/Button.js";
+import NoPositionNotice from "../components/light/NoPositionNotice.js";
 import ScreenLight from "../components/light/ScreenLight.js";
 import Viewfinder from "../components/light/Viewfinder.js";
 import WatermarkSheet from "../components/light/WatermarkSheet.js";
@@ -9,7 +10,6 @@ import CameraStage from "../components/photo/CameraStage.js";
 import FractionSlider from "../components/photo/FractionSlider.js";
 import PhotoTray from "../components/photo/PhotoTray.js";
 import TorchButton from "../components/photo/TorchButton.js";
-import PositionNotice from "../components/PositionNotice.js";
 import Row from "../components/Row.js";
 import useCamera from "../hooks/useCamera.js";
 import useFraction from "../hooks/useFraction.js";
@@ -38,7 +38,7 @@ export default function LightScreen() {
       backdrop={<ScreenLight brightness={brightness} />}
       camera={camera}
       need="The torch and photos need the camera."
-      notice={locating && <PositionNotice need="Without it, photos are saved with no position." />}
+      notice={locating && <NoPositionNotice />}
       dock={
         <>
           <FractionSlider label="Screen light" icon="sunny" lowest="Off" fraction={brightness} />

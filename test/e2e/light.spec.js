@@ -184,12 +184,15 @@ test("the thumbnail survives a restart, and goes when the photo is deleted in th
 for (const [world, message] of [
   [{ denied: ["location"] }, "Location access is off"],
   [{ missing: ["gps"] }, "This phone has no GPS"],
+  [{ locationOn: false }, "Location is switched off"],
+  [{ gpsSignal: false }, "Finding your position"],
 ]) {
   test(`${message}: the photo is saved without a position`, async ({ app, page }) => {
     await app.set(world);
     await aimAtTestCard(page);
     await chooseWatermark(app, { position: true });
     await app.sees(message);
+    await app.sees(/photos are saved with no position/i);
     await takePhoto(app);
     expect((await savedPhoto(page, 1)).lines).toEqual([]);
   });

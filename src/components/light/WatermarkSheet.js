@@ -39,11 +39,9 @@ export default function WatermarkSheet({ onClose }) {
         icon="text"
         title="Text"
         detail={text || "None yet"}
-
         on={switches.text.on && Boolean(text)}
         onChange={text ? switches.text.onChange : () => setEditing(true)}
       />
-
       <ToggleRow inset icon="location" title="Position" detail="Live GPS only" {...switches.position} />
       <ToggleRow inset icon="calendar" title="Date and time" {...switches.date} />
     </Sheet>
