@@ -175,6 +175,7 @@ test("one hand: noise meter with the microphone denied or missing", async ({ app
   await app.sees("Microphone access is off");
   await expect(app.control("Start log")).toBeDisabled();
   await expect.poll(app.running).toEqual([]);
+  expect((await app.control("Open settings").boundingBox()).y).toBeGreaterThan(page.viewportSize().height * 0.6);
   await app.tap("Open settings");
   expect(await page.evaluate(() => window.phone.device.permissions.settingsOpened)).toBe(1);
   await app.audit("noise-denied");
@@ -183,6 +184,7 @@ test("one hand: noise meter with the microphone denied or missing", async ({ app
   await reads(page, "level", "45");
   await app.set({ missing: ["microphone"] });
   await app.sees("This phone has no microphone");
+  await app.audit("noise-missing");
   await app.tap("Back");
   await expect(app.control("Noise meter: No microphone")).toBeDisabled();
 });

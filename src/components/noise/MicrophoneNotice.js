@@ -9,7 +9,7 @@ const NEED = "Thumbrule needs the microphone to measure how loud it is. It keeps
 export default function MicrophoneNotice({ access }) {
   const unheard = useStore(useAppState().noise.live, (live) => live.signal === "none");
 
-  if (access === "denied") return <PermissionNotice name="microphone" need={NEED} />;
+  if (access === "denied") return <PermissionNotice name="microphone" need={NEED} className="mt-auto" />;
   if (access === "missing") {
     return <Banner tone="caution" title="This phone has no microphone" text="Connect one to measure noise." />;
   }
