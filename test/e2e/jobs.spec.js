@@ -140,6 +140,16 @@ test("a timesheet is clipped to its days, and a failed export opens no share she
   await expect(page.getByRole("row").last()).toHaveText(/Total for Küche; OG\s*6,00 hours\s*6 h 00 min/);
 });
 
+test("a name and a note that look like a number and a date stay text in the CSV", async ({ app, page }) => {
+  await openNewJob(app, "007", "3-4");
+  await addSession(app, "2027-11-08", "08:00", "09:30");
+  await app.tap("Timesheet");
+  await app.tap("CSV", "radio");
+  await app.tap("Share");
+  await expect.poll(() => shared(page)).toHaveLength(1);
+  expect((await shared(page))[0].text).toContain(`2027-11-08 08:00,2027-11-08 09:30,"'007",1.5,90,,"'3-4"`);
+});
+
 test("a job is renamed, archived, restored, and deleted with its sessions", async ({ app, page }) => {
   await openNewJob(app, "Kitchen");
   await app.tap("Start timer");
@@ -165,9 +175,16 @@ test("a job is renamed, archived, restored, and deleted with its sessions", asyn
 
 test("one hand: the list of jobs, and Home with a timer", async ({ app }) => {
   await app.audit("jobs-empty");
+  await app.tap("Add job");
+  await app.audit("job-new");
+  await app.tap("Cancel");
   await addJob(app, "Kitchen");
   await addJob(app, LONG_NAME);
   await app.audit("jobs");
+  await app.tap("Timesheet");
+  await app.sees("No finished sessions on these days");
+  await app.audit("jobs-timesheet");
+  await app.tap("Cancel");
   await app.tap("Start Kitchen");
   await expect(app.control("Stop Kitchen")).toBeEnabled();
   await app.audit("jobs-running");
@@ -203,4 +220,30 @@ test("one hand: sessions and the timesheet", async ({ app }) => {
   await app.audit("job");
   await app.tap("Timesheet");
   await app.audit("job-timesheet");
+});
+
+test("one hand: a new session, its picker, and the running session", async ({ app }) => {
+  await openNewJob(app, LONG_NAME);
+  await app.tap("Add session");
+  await app.audit("job-session-new");
+  await app.tap(/^Start: /);
+  await app.audit("job-session-picker");
+  await app.tap("Cancel");
+  await app.tap("Cancel");
+  await app.tap("Start timer");
+  await app.tap(/still running/);
+  await app.audit("job-session-running");
+});
+
+test("one hand: a timer left running for days", async ({ app }) => {
+  await openNewJob(app, LONG_NAME);
+  await app.tap("Start timer");
+  await app.sees("Running since");
+  await app.set({ now: "2027-11-15T07:00:00+01:00" });
+  await app.sees("on Wed 10 Nov");
+  await app.audit("job-forgotten");
+  await app.tap("Back");
+  await app.audit("jobs-forgotten");
+  await app.tap("Back");
+  await app.audit("jobs-home-forgotten");
 });
