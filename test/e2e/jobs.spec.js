@@ -240,7 +240,7 @@ test("one hand: a timer left running for days", async ({ app }) => {
   await app.tap("Start timer");
   await app.sees("Running since");
   await app.set({ now: "2027-11-15T07:00:00+01:00" });
-  await app.sees("on Wed 10 Nov");
+  await app.sees("Running since Wed 10 Nov");
   await app.audit("job-forgotten");
   await app.tap("Back");
   await app.audit("jobs-forgotten");

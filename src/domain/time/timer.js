@@ -1,11 +1,14 @@
 // Starting and stopping each take all the sessions and return those to write, together, or throw a Refusal.
-import { MINUTE_MS } from "../../utils/dates.js";
+import { isSameDay } from "date-fns/isSameDay";
+import { formatDay, formatTime, MINUTE_MS } from "../../utils/dates.js";
 import { Refusal } from "../../utils/Refusal.js";
-import { formatMoment, formatSession, toIso } from "./spans.js";
+import { formatSession, toIso } from "./spans.js";
 
 export const findRunning = (sessions) => sessions.find((session) => session.end === null);
 
-export const describeRunning = (session, nowMs) => `Running since ${formatMoment(session.start, nowMs)}`;
+/** The time if it began today, and else the day: in large type a row has no room for both. */
+export const describeRunning = ({ start }, nowMs) =>
+  `Running since ${isSameDay(start, nowMs) ? formatTime(start) : formatDay(start)}`;
 
 const lastInstant = (session) => session.end ?? session.start;
 
