@@ -7,7 +7,7 @@ import Row from "./Row.js";
 import { useSheetLayer } from "./SheetHost.js";
 import Text from "./Text.js";
 
-function SheetBody({ title, onClose, footer, scroll = true, children }) {
+function SheetBody({ title, onClose, action, footer, scroll = true, children }) {
   const insets = useSafeAreaInsets();
   const drop = useSharedValue(48);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
@@ -48,7 +48,10 @@ function SheetBody({ title, onClose, footer, scroll = true, children }) {
           ) : (
             children
           )}
-          <Row>{footer ?? <Button label="Close" wide onPress={onClose} />}</Row>
+          <Row>
+            {footer ?? <Button label="Close" wide onPress={onClose} />}
+            {action}
+          </Row>
         </View>
       </Animated.View>
     </View>
@@ -56,8 +59,9 @@ function SheetBody({ title, onClose, footer, scroll = true, children }) {
 }
 
 /**
- * A bottom sheet, shown for as long as it is mounted. `footer` replaces the Close button, and stays in view while the
- * rest scrolls. Its content sees the app's and the navigator's contexts, but none that a screen provides.
+ * A bottom sheet, shown for as long as it is mounted. `action` stands beside the Close button and `footer` replaces it;
+ * they stay in view while the rest scrolls. Its content sees the app's and the navigator's contexts, but none that a
+ * screen provides.
  */
 export default function Sheet(props) {
   useSheetLayer(<SheetBody {...props} />);

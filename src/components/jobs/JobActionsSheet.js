@@ -3,10 +3,9 @@ import useJobs from "../../hooks/useJobs.js";
 import { useAppState } from "../../hooks/useServices.js";
 import useSubmit from "../../hooks/useSubmit.js";
 import { formatCount } from "../../utils/numbers.js";
-import ConfirmSheet from "../ConfirmSheet.js";
 import ErrorText from "../ErrorText.js";
 import ListRow from "../ListRow.js";
-import Sheet from "../Sheet.js";
+import RecordSheet from "../RecordSheet.js";
 import JobSheet from "./JobSheet.js";
 import SiteSheet from "./SiteSheet.js";
 
@@ -21,21 +20,14 @@ export default function JobActionsSheet({ job, onClose }) {
 
   if (step === "edit") return <JobSheet job={job} onClose={onClose} />;
   if (step === "site") return <SiteSheet job={job} onClose={onClose} />;
-  if (step === "delete") {
-    const count = sessions.length;
-    return (
-      <ConfirmSheet
-        title="Delete this job?"
-        text={`“${job.name}”${count ? ` and its ${formatCount(count, "session")}` : ""} cannot be brought back.`}
-        confirmLabel="Delete"
-        onConfirm={() => jobs.remove(job.id)}
-        onClose={onClose}
-      />
-    );
-  }
   return (
-    <Sheet title={job.name} onClose={onClose}>
-      <ListRow inset icon="trash" color="danger" title="Delete" onPress={() => setStep("delete")} />
+    <RecordSheet
+      noun="job"
+      name={job.name}
+      parts={sessions.length > 0 && `its ${formatCount(sessions.length, "session")}`}
+      onDelete={() => jobs.remove(job.id)}
+      onClose={onClose}
+    >
       <ListRow
         inset
         icon="archive"
@@ -46,6 +38,6 @@ export default function JobActionsSheet({ job, onClose }) {
       <ListRow inset icon="location" title="Edit site" onPress={() => setStep("site")} />
       <ListRow inset icon="create" title="Edit name and note" onPress={() => setStep("edit")} />
       <ErrorText>{archiving.error}</ErrorText>
-    </Sheet>
+    </RecordSheet>
   );
 }

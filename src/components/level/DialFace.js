@@ -1,12 +1,9 @@
 import { Circle, Path, Text } from "react-native-svg";
+import { anglesEvery, tickMarks } from "../../domain/dialGeometry.js";
 import useColors from "../../hooks/useColors.js";
-import { anglesEvery, pointAt, RIM } from "./dial.js";
+import { RIM } from "./dial.js";
 
-const ticks = (stepDeg, length) =>
-  anglesEvery(stepDeg)
-    .map((angleDeg) => [RIM - 4, RIM - 4 - length].map((radius) => pointAt(angleDeg, radius).map((n) => n.toFixed(2))))
-    .map(([from, to]) => `M${from}L${to}`)
-    .join("");
+const ticks = (stepDeg, length) => tickMarks(anglesEvery(stepDeg), RIM - 4, length);
 const [FINE, MEDIUM, BOLD] = [ticks(2, 6), ticks(10, 10), ticks(30, 13)];
 
 /** The disc, with `children` on it and its ticks over them. `labels` are `{ text, angleDeg, radius }`. */

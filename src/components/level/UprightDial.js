@@ -1,8 +1,9 @@
 import { useAnimatedStyle } from "react-native-reanimated";
 import { Circle, Path, Rect } from "react-native-svg";
+import { anglesEvery } from "../../domain/dialGeometry.js";
 import useColors from "../../hooks/useColors.js";
 import Bubble from "./Bubble.js";
-import { anglesEvery, RIM, TARGET, travelOf } from "./dial.js";
+import { RIM, TARGET, travelOf } from "./dial.js";
 import DialFace from "./DialFace.js";
 import DialLayer from "./DialLayer.js";
 

@@ -1,5 +1,3 @@
-import { RADIANS } from "../../domain/angles.js";
-
 // The drawings' own units, with the centre at 0, 0.
 export const EXTENT = 332;
 export const RIM = 150;
@@ -11,11 +9,3 @@ export function travelOf(slopeDeg) {
   "worklet";
   return 36 * Math.log(1 + slopeDeg);
 }
-
-/** `[x, y]` at an angle clockwise from the top. */
-export const pointAt = (angleDeg, radius) => [
-  radius * Math.sin(angleDeg * RADIANS),
-  -radius * Math.cos(angleDeg * RADIANS),
-];
-
-export const anglesEvery = (stepDeg) => Array.from({ length: 360 / stepDeg }, (_, index) => index * stepDeg);

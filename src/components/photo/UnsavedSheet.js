@@ -34,17 +34,14 @@ export default function UnsavedSheet({ unsaved, saving, onClose }) {
       title="Unsaved photos"
       scroll={false}
       onClose={onClose}
-      footer={
-        <>
-          <Button label="Close" wide onPress={onClose} />
-          <Button
-            label={saving ? "Saving…" : "Try again"}
-            tone="primary"
-            wide
-            disabled={saving || denied}
-            onPress={submit}
-          />
-        </>
+      action={
+        <Button
+          label={saving ? "Saving…" : "Try again"}
+          tone="primary"
+          wide
+          disabled={saving || denied}
+          onPress={submit}
+        />
       }
     >
       <RecordList

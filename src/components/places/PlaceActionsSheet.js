@@ -3,10 +3,8 @@ import { formatPlaceMessage } from "../../domain/geo/formatCoordinate.js";
 import usePointCompass from "../../hooks/usePointCompass.js";
 import { useAppState, useDevice } from "../../hooks/useServices.js";
 import useSetting from "../../hooks/useSetting.js";
-import Button from "../Button.js";
-import ConfirmSheet from "../ConfirmSheet.js";
 import ListRow from "../ListRow.js";
-import Sheet from "../Sheet.js";
+import RecordSheet from "../RecordSheet.js";
 import PlaceFormSheet from "./PlaceFormSheet.js";
 
 export default function PlaceActionsSheet({ place, onClose }) {
@@ -14,7 +12,7 @@ export default function PlaceActionsSheet({ place, onClose }) {
   const { messages } = useDevice();
   const [format] = useSetting("coordinateFormat");
   const pointCompass = usePointCompass();
-  const [step, setStep] = useState(null);
+  const [editing, setEditing] = useState(false);
 
   const share = () =>
     messages
@@ -26,7 +24,7 @@ export default function PlaceActionsSheet({ place, onClose }) {
     pointCompass({ kind: "place", placeId: place.id });
   }
 
-  if (step === "edit") {
+  if (editing) {
     return (
       <PlaceFormSheet
         title="Edit place"
@@ -36,31 +34,16 @@ export default function PlaceActionsSheet({ place, onClose }) {
       />
     );
   }
-  if (step === "delete") {
-    return (
-      <ConfirmSheet
-        title="Delete this place?"
-        text={`“${place.name}” cannot be brought back.`}
-        confirmLabel="Delete"
-        onConfirm={() => places.remove(place.id)}
-        onClose={onClose}
-      />
-    );
-  }
   return (
-    <Sheet
-      title={place.name}
+    <RecordSheet
+      noun="place"
+      name={place.name}
+      action={{ label: "Go", icon: "navigate", onPress: go }}
+      onDelete={() => places.remove(place.id)}
       onClose={onClose}
-      footer={
-        <>
-          <Button label="Close" wide onPress={onClose} />
-          <Button label="Go" icon="navigate" tone="primary" wide onPress={go} />
-        </>
-      }
     >
-      <ListRow inset icon="trash" color="danger" title="Delete" onPress={() => setStep("delete")} />
-      <ListRow inset icon="create" title="Edit" onPress={() => setStep("edit")} />
+      <ListRow inset icon="create" title="Edit" onPress={() => setEditing(true)} />
       <ListRow inset icon="share-social" title="Share as text" onPress={share} />
-    </Sheet>
+    </RecordSheet>
   );
 }

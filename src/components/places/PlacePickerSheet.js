@@ -5,17 +5,7 @@ import PlaceList from "./PlaceList.js";
 /** Chooses one saved place, and closes. `children` are further buttons beside Close. */
 export default function PlacePickerSheet({ title, selectedId, onPick, onClose, children }) {
   return (
-    <Sheet
-      title={title}
-      scroll={false}
-      onClose={onClose}
-      footer={
-        <>
-          <Button label="Close" className="grow" onPress={onClose} />
-          {children}
-        </>
-      }
-    >
+    <Sheet title={title} scroll={false} onClose={onClose} action={children}>
       <PlaceList
         inset
         selectedId={selectedId}

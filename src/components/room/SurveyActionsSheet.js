@@ -1,43 +1,17 @@
-import { useState } from "react";
 import { useAppState } from "../../hooks/useServices.js";
-import Button from "../Button.js";
-import ConfirmSheet from "../ConfirmSheet.js";
-import ListRow from "../ListRow.js";
-import NameSheet from "../NameSheet.js";
-import Sheet from "../Sheet.js";
+import RecordSheet from "../RecordSheet.js";
 
-export default function SurveyActionsSheet({ survey: { id, name }, onOpen, onClose }) {
+export default function SurveyActionsSheet({ survey, onOpen, onClose }) {
   const { surveys } = useAppState();
-  const [step, setStep] = useState(null);
-
-  if (step === "rename") {
-    const rename = (newName) => surveys.update(id, { name: newName });
-    return <NameSheet title="Rename survey" initialName={name} onSave={rename} onClose={onClose} />;
-  }
-  if (step === "delete") {
-    return (
-      <ConfirmSheet
-        title="Delete this survey?"
-        text={`“${name}” and its walls cannot be brought back.`}
-        confirmLabel="Delete"
-        onConfirm={() => surveys.remove(id)}
-        onClose={onClose}
-      />
-    );
-  }
   return (
-    <Sheet
-      title={name}
+    <RecordSheet
+      noun="survey"
+      name={survey.name}
+      parts="its walls"
+      action={{ label: "Open", onPress: onOpen }}
+      onRename={(name) => surveys.update(survey.id, { name })}
+      onDelete={() => surveys.remove(survey.id)}
       onClose={onClose}
-      footer={
-        <>
-          <Button label="Close" wide onPress={onClose} />
-          <Button label="Open" tone="primary" wide onPress={onOpen} />
-        </>
-      }
-    >
-      <ListRow inset icon="trash" color="danger" title="Delete" onPress={() => setStep("delete")} />
-      <ListRow inset icon="create" title="Rename" onPress={() => setStep("rename")} />
-    </Sheet>
+    />
   );
 }

@@ -1,12 +1,13 @@
 import { View } from "react-native";
 import { useAnimatedStyle } from "react-native-reanimated";
 import { horizonDrop, rollOf } from "../../../domain/camera/overlay.js";
+import { anglesEvery } from "../../../domain/dialGeometry.js";
 import useNorth from "../../../hooks/compass/useNorth.js";
 import { scenery } from "../../../utils/theme.js";
 import Floating from "./Floating.js";
 import HorizonMarks from "./HorizonMarks.js";
 
-const TENS_DEG = Array.from({ length: 36 }, (_, step) => step * 10);
+const TENS_DEG = anglesEvery(10);
 
 /** The horizon with its degrees and cardinal points. With `ground`, plain earth fills the view below it. */
 export default function HorizonLayer({ pose, lens, ground }) {

@@ -1,19 +1,18 @@
 import { useDerivedValue } from "react-native-reanimated";
 import Svg, { Circle, Path } from "react-native-svg";
 import { cardinalPoint } from "../../../domain/angles.js";
+import { anglesEvery, polar, tickMarks } from "../../../domain/dialGeometry.js";
 import useNorth from "../../../hooks/compass/useNorth.js";
 import useColors from "../../../hooks/useColors.js";
-import { lineThrough, polar, RIM, VIEW_BOX } from "./geometry.js";
+import { RIM, VIEW_BOX } from "./geometry.js";
 import Turning from "./Turning.js";
 import UprightLabel from "./UprightLabel.js";
 
-const every = (stepDeg) => Array.from({ length: 360 / stepDeg }, (_, step) => step * stepDeg);
-const ticks = (bearings, length) =>
-  bearings.map((bearingDeg) => lineThrough([polar(bearingDeg, RIM - 5), polar(bearingDeg, RIM - 5 - length)])).join("");
+const ticks = (bearingsDeg, length) => tickMarks(bearingsDeg, RIM - 5, length);
 const TICKS = {
-  fine: ticks(every(2), 6),
-  tens: ticks(every(10), 11),
-  thirties: ticks(every(30).slice(1), 14),
+  fine: ticks(anglesEvery(2), 6),
+  tens: ticks(anglesEvery(10), 11),
+  thirties: ticks(anglesEvery(30).slice(1), 14),
   north: ticks([0], 14),
 };
 const LABEL_RADIUS = 112;
@@ -34,7 +33,7 @@ export default function Dial({ pose, size }) {
         <Path d={TICKS.thirties} stroke={colors.ink} strokeWidth={2.5} />
         <Path d={TICKS.north} stroke={colors.danger} strokeWidth={3} />
       </Svg>
-      {every(30).map((bearingDeg) => {
+      {anglesEvery(30).map((bearingDeg) => {
         const cardinal = bearingDeg % 90 === 0;
         const look = cardinal
           ? { fontSize: 26, bold: true, fill: bearingDeg ? colors.ink : colors.danger }

@@ -1,11 +1,12 @@
 import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 import Svg, { Circle, Path } from "react-native-svg";
+import { lineThrough, polar } from "../../../domain/dialGeometry.js";
 import { useAim } from "../../../hooks/compass/useCompassStores.js";
 import useNorth from "../../../hooks/compass/useNorth.js";
 import useSharedAim, { selectDirection } from "../../../hooks/compass/useSharedAim.js";
 import useColors from "../../../hooks/useColors.js";
 import { TARGETS } from "../targets.js";
-import { HORIZON, lineThrough, polar, ROSE_UNITS, skyPoint, VIEW_BOX } from "./geometry.js";
+import { HORIZON, ROSE_UNITS, skyPoint, VIEW_BOX } from "./geometry.js";
 import Turning from "./Turning.js";
 import UprightLabel from "./UprightLabel.js";
 

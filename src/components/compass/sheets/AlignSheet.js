@@ -50,12 +50,7 @@ export default function AlignSheet({ onStep, onClose }) {
     <Sheet
       title="Align the compass"
       onClose={onClose}
-      footer={
-        <>
-          <Button label="Close" wide onPress={onClose} />
-          {aligned && <Button label="Clear alignment" tone="danger" wide onPress={clear} />}
-        </>
-      }
+      action={aligned && <Button label="Clear alignment" tone="danger" wide onPress={clear} />}
     >
       <Text variant="detail" className="px-1">
         Sighting something with a known bearing fixes the heading, even on a steel roof, until you walk away.

@@ -60,12 +60,7 @@ export default function PassesSheet({ day, inCamera, onOpen, onClose }) {
       title={`When is the ${day.body} here?`}
       scroll={false}
       onClose={onClose}
-      footer={
-        <>
-          <Button label="Close" wide onPress={onClose} />
-          {canAlign && <Button label="Align" icon="locate" tone="accent" wide onPress={() => onOpen("align")} />}
-        </>
-      }
+      action={canAlign && <Button label="Align" icon="locate" tone="accent" wide onPress={() => onOpen("align")} />}
     >
       {question.sight ? (
         <Answer question={question} day={day} onClose={onClose} />
