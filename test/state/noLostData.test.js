@@ -10,6 +10,8 @@ const SEEDS = Array.from({ length: Number(process.env.ACTIONS ?? 3000) / ACTIONS
 const SITE = { lat: 48.14, lon: 11.58 };
 const WALL = { id: "wall", type: "wall", widthM: 4, heightM: 2.5, parentWallId: null };
 const settle = () => new Promise(setImmediate);
+const idWhere = (collection, fields) =>
+  collection.getState().records.find((record) => Object.keys(fields).every((key) => record[key] === fields[key]))?.id;
 let stopsFromNotifications = 0;
 
 test.each(SEEDS)("whatever was confirmed as saved is still there, seed %i", async (seed) => {
@@ -24,7 +26,7 @@ test.each(SEEDS)("whatever was confirmed as saved is still there, seed %i", asyn
     result.error || told.set(`${collection} ${id ?? result.record.id}`, fields);
   const anyOf = (collection) =>
     pick([...told.keys()].filter((key) => key.startsWith(collection) && told.get(key)))?.split(" ")[1];
-  const runningId = () => state.jobs.sessions.getState().records.find(({ end }) => end === null)?.id;
+  const runningId = () => idWhere(state.jobs.sessions, { end: null });
   const ended = (id) => ({ ...told.get(`sessions ${id}`), end: expect.any(String) });
   const given = (find, act) => (name) => {
     const found = find();
@@ -64,7 +66,35 @@ test.each(SEEDS)("whatever was confirmed as saved is still there, seed %i", asyn
       (id) => state.places.remove(id).then(note("places", id, null)),
     ),
     (value) => state.settings.set("watermarkText", value).then(note("settings", "watermarkText", { value })),
-    (name) => state.measurements.add({ name, kind: "ar", valueMeters: 2 }).then(note("measurements", null, { name })),
+    async (name) => {
+      state.tape.addTyped(2);
+      const result = await state.tape.save(name);
+      note("measurements", idWhere(state.measurements, { name }), { name })(result);
+    },
+    async () => {
+      const point = { lat: 48 + random(), lon: 11, accuracyM: 4 };
+      const points = [...(told.get("walks gpsDistance")?.points ?? []), point];
+      await state.walks.addPoint("gpsDistance", point).then(note("walks", "gpsDistance", { points }));
+    },
+    async (name) => {
+      const result = await state.walks.finish("gpsDistance", name);
+      const points = told.get("walks gpsDistance")?.points.map(({ lat, lon }) => ({ lat, lon }));
+      note("measurements", idWhere(state.measurements, { name }), { name, points })(result);
+      note("walks", "gpsDistance", null)(result);
+    },
+    () => {
+      const offsetDeg = pick([1, 2, 3]);
+      const [first, second] = [1, -1].map((slopeDeg) => ({ face: "back", anglesDeg: [offsetDeg + slopeDeg, 0] }));
+      return state.level.calibrate(first, second).then(note("levelCalibration", "back-x", { offsetDeg }));
+    },
+    given(
+      () => anyOf("jobs"),
+      async (jobId, name) => {
+        const startMs = nowMs - 30 * 86_400_000;
+        const result = await state.jobs.saveSession({ jobId, startMs, endMs: startMs + 60_000, note: name });
+        note("sessions", idWhere(state.jobs.sessions, { note: name }), { jobId, note: name })(result);
+      },
+    ),
     (name) =>
       state.surveys
         .saveSurvey({ ...state.surveys.draftByHand(), name, surfaces: [WALL] })
