@@ -1,17 +1,9 @@
 import { expect, test } from "./support/app.js";
+import { takeReadings } from "./support/level.js";
 
 const reads = (page, text, which = "angle") => expect(page.getByTestId(`level-${which}`)).toHaveText(text);
 const ticks = (page) => page.evaluate(() => window.phone.device.haptics.ticks);
 const stored = (page) => page.evaluate(() => window.phone.device.store.list("levelCalibration"));
-
-async function takeReadings(app, firstPose, secondPose) {
-  await app.set(firstPose);
-  await app.tap("Calibrate (permanent)");
-  await app.tap("Take first reading");
-  await app.sees("step 2 of 2");
-  await app.set(secondPose);
-  await app.tap("Take second reading");
-}
 
 test.beforeEach(({ app }) => app.set({ noisy: false }));
 
