@@ -27,7 +27,7 @@ export default function ListRow({ icon, color, title, detail, value, selected, t
           {title}
         </Text>
         {detail ? (
-          <Text variant="detail" numberOfLines={3}>
+          <Text variant="detail" numberOfLines={4}>
             {detail}
           </Text>
         ) : null}

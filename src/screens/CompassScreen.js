@@ -55,7 +55,7 @@ export default function CompassScreen() {
       {inCamera ? (
         <ArView pose={pose} view={view} status={status} notice={notice} aiming={step !== null} />
       ) : (
-        <RoseView pose={pose} status={status} notice={notice} onOpen={setSheet} />
+        <RoseView pose={pose} status={status} notice={notice} aiming={step !== null} onOpen={setSheet} />
       )}
       {!step && <CompassDock inCamera={inCamera} onToggleView={() => setCameraChosen(!inCamera)} onOpen={setSheet} />}
       {step?.kind === "lens" && <LensCalibration view={view} onDone={() => setStep(null)} />}

@@ -50,7 +50,7 @@ export const scenery = {
 export const typeScale = {
   caption: { size: 13, line: 17, maxScale: 1.3 },
   label: { size: 15, line: 19, maxScale: 1.1 },
-  detail: { size: 15, line: 20, maxScale: 1.6 },
+  detail: { size: 15, line: 20, maxScale: 1.4 },
   body: { size: 17, line: 23, maxScale: 2 },
   control: { size: 17, line: 21, maxScale: 1.25 },
   heading: { size: 22, line: 27, maxScale: 1.2 },

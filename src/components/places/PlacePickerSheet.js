@@ -1,4 +1,3 @@
-import Button from "../Button.js";
 import Sheet from "../Sheet.js";
 import PlaceList from "./PlaceList.js";
 

@@ -49,6 +49,9 @@ export function findLayoutFaults() {
     // A user's long name may end in an ellipsis; the app's own short words may not.
     const cut = a.element.dir === "auto" && a.element.scrollWidth > a.element.clientWidth + 1;
     if (cut && a.element.textContent && a.element.textContent.length < 30) faults.push(`cut off: ${nameOf(a.element)}`);
+    const clamped =
+      getComputedStyle(a.element).webkitLineClamp !== "none" && a.element.scrollHeight > a.element.clientHeight + 8;
+    if (clamped && a.element.textContent.length < 80) faults.push(`last lines cut off: ${nameOf(a.element)}`);
     for (const b of parts.slice(index + 1)) {
       const overlap = Math.min(
         Math.min(a.right, b.right) - Math.max(a.left, b.left),

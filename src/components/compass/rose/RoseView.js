@@ -7,7 +7,7 @@ import TargetReadouts from "../TargetReadouts.js";
 import TurnReadout from "../TurnReadout.js";
 import Rose from "./Rose.js";
 
-export default function RoseView({ pose, status, notice, onOpen }) {
+export default function RoseView({ pose, status, notice, aiming, onOpen }) {
   const short = useIsShortPhone();
   return (
     <ScrollView
@@ -23,9 +23,13 @@ export default function RoseView({ pose, status, notice, onOpen }) {
       </Row>
       {notice}
       <Rose pose={pose} />
-      <TurnReadout />
-      <DistanceReadout />
-      {short && <TargetReadouts onOpen={onOpen} />}
+      {!aiming && (
+        <>
+          <TurnReadout />
+          <DistanceReadout />
+          {short && <TargetReadouts onOpen={onOpen} />}
+        </>
+      )}
     </ScrollView>
   );
 }
