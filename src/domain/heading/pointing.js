@@ -8,6 +8,8 @@ import { toDirection } from "../directions.js";
 // Between these tilts the heading passes from the top edge to the camera.
 const [FLAT_DEG, RAISED_DEG] = [35, 65];
 const NOISE_DEG = 0.3;
+// In radians. It shifts the camera's overlay by a third of a point, which is one pixel on the finest screens.
+const LEAST_VISIBLE_TURN = 0.0005;
 
 /** From an attitude about magnetic north: the phone's true `axes`, its `headingDeg`, and the camera's `sight`. */
 export function pointingOf(attitude, declinationDeg) {
@@ -18,6 +20,9 @@ export function pointingOf(attitude, declinationDeg) {
   const raised = clamp((sight.altitudeDeg + 90 - FLAT_DEG) / (RAISED_DEG - FLAT_DEG), 0, 1);
   return { axes, sight, headingDeg: wrap360(edgeDeg + wrap180(sight.azimuthDeg - edgeDeg) * raised) };
 }
+
+export const hasVisiblyMoved = (from, to) =>
+  from.axes.some((part, index) => Math.abs(part - to.axes[index]) > LEAST_VISIBLE_TURN);
 
 /** Trails an angle by its noise, so that a figure made from it stands still while the phone does. */
 export function steadyDeg(shownDeg, angleDeg) {

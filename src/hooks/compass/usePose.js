@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { useSharedValue } from "react-native-reanimated";
+import { hasVisiblyMoved } from "../../domain/heading/pointing.js";
 import useIsActive from "../useIsActive.js";
 import { useAppState } from "../useServices.js";
 
@@ -12,7 +13,13 @@ export default function usePose() {
   const pose = useSharedValue(FLAT_TO_NORTH);
 
   useEffect(() => {
-    if (active) return heading.watch(({ axes, headingDeg }) => pose.set({ axes, headingDeg }));
+    if (!active) return;
+    let drawn = null;
+    return heading.watch((pointing) => {
+      if (drawn && !hasVisiblyMoved(drawn, pointing)) return;
+      drawn = { axes: pointing.axes, headingDeg: pointing.headingDeg };
+      pose.set(drawn);
+    });
   }, [active, heading, pose]);
   useEffect(() => {
     if (active) return aim.followClock();

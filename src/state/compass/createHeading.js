@@ -1,4 +1,3 @@
-import { shallow } from "zustand/vanilla/shallow";
 import { createStore } from "zustand/vanilla";
 import { hasWalkedAway, measureAlignment } from "../../domain/heading/alignment.js";
 import { createHeadingFilter } from "../../domain/heading/createHeadingFilter.js";
@@ -51,7 +50,7 @@ export function createHeading({ device, position, notices, site }) {
       trouble,
       aligned,
     };
-    if (!shallow(shown, next)) figures.setState(next);
+    if (Object.keys(next).some((key) => next[key] !== shown[key])) figures.setState(next);
   }
 
   const watch = shareStream((emit) => {

@@ -1,7 +1,7 @@
 import { cardinalPoint, wholeDegrees, wrap180 } from "../../../src/domain/angles.js";
 import { findReference, measureAlignment } from "../../../src/domain/heading/alignment.js";
 import { hasArrived, isArrivalUnsure } from "../../../src/domain/heading/guidance.js";
-import { pointingOf } from "../../../src/domain/heading/pointing.js";
+import { hasVisiblyMoved, pointingOf } from "../../../src/domain/heading/pointing.js";
 import { attitudeOf } from "../../fakes/physics.js";
 
 test.each([
@@ -72,3 +72,13 @@ describe("Align", () => {
     expect(findReference(place(500), munich, evening).azimuthDeg).toBeCloseTo(0);
   });
 });
+
+// A degree spans 11 points of a 26 mm lens on a 390×844 screen, so these are a ninth and two thirds of a point.
+test.each(["headingDeg", "tiltDeg", "rollDeg"])(
+  "a change of %s by 0.01° is not redrawn, and one of 0.06° is",
+  (angle) => {
+    const pose = { headingDeg: 45, tiltDeg: 110, rollDeg: 20 };
+    const turnedBy = (turnDeg) => pointingOf(attitudeOf({ ...pose, [angle]: pose[angle] + turnDeg }), 0);
+    expect([0.01, 0.06].map((turnDeg) => hasVisiblyMoved(turnedBy(0), turnedBy(turnDeg)))).toEqual([false, true]);
+  },
+);

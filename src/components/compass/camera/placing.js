@@ -5,11 +5,11 @@ import { project } from "../../../domain/camera/projection.js";
 // Always the same object, so that a hidden box costs no update.
 export const HIDDEN = { display: "none" };
 
-export function placedAt({ x, y }, angle, scale = 1) {
+export function placedAt({ x, y }, angle, ...more) {
   "worklet";
   return {
     display: "flex",
-    transform: [{ translateX: x }, { translateY: y }, { rotate: `${angle.toFixed(4)}rad` }, { scale }],
+    transform: [{ translateX: x }, { translateY: y }, { rotate: `${angle.toFixed(4)}rad` }, ...more],
   };
 }
 
@@ -28,5 +28,5 @@ export function spanning(left, right, axes, lens, width) {
   if (!to) return HIDDEN;
   const middle = { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
   const span = Math.hypot(to.x - from.x, to.y - from.y);
-  return isNearView(middle, lens, span) ? placedAt(middle, rollOf(axes), span / width) : HIDDEN;
+  return isNearView(middle, lens, span) ? placedAt(middle, rollOf(axes), { scale: span / width }) : HIDDEN;
 }

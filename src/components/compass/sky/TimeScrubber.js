@@ -47,7 +47,7 @@ export default function TimeScrubber({ day }) {
     <GestureDetector gesture={drag}>
       <View className="h-14" collapsable={false} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <DayTrack day={day} />
-        <Animated.View style={[{ position: "absolute", left: -7 }, underThumb]}>
+        <Animated.View style={[{ position: "absolute", left: -7, willChange: "transform" }, underThumb]}>
           <View className="h-10 w-3.5 rounded-full border-[3px] border-[#1C1C1E] bg-white" />
         </Animated.View>
         <SpokenSlider day={day} onPick={pick} />
