@@ -6,6 +6,26 @@ import { useAppState } from "../useServices.js";
 
 const FLAT_TO_NORTH = { axes: [1, 0, 0, 0, 1, 0, 0, 0, 1], headingDeg: 0 };
 
+/** Samples can come faster than frames, or in bursts, so each frame draws only the latest, and only if it has moved. */
+function followHeading(heading, pose) {
+  let [latest, frame] = [null, 0];
+
+  function draw() {
+    frame = 0;
+    pose.set({ axes: latest.axes, headingDeg: latest.headingDeg });
+  }
+
+  const stop = heading.watch((pointing) => {
+    if (latest && !hasVisiblyMoved(latest, pointing)) return;
+    latest = pointing;
+    frame ||= requestAnimationFrame(draw);
+  });
+  return () => {
+    stop();
+    if (frame) cancelAnimationFrame(frame);
+  };
+}
+
 /** Runs the compass while the screen is active, and returns the phone's `{ axes, headingDeg }` as a shared value. */
 export default function usePose() {
   const { heading, aim } = useAppState().compass;
@@ -13,13 +33,7 @@ export default function usePose() {
   const pose = useSharedValue(FLAT_TO_NORTH);
 
   useEffect(() => {
-    if (!active) return;
-    let drawn = null;
-    return heading.watch((pointing) => {
-      if (drawn && !hasVisiblyMoved(drawn, pointing)) return;
-      drawn = { axes: pointing.axes, headingDeg: pointing.headingDeg };
-      pose.set(drawn);
-    });
+    if (active) return followHeading(heading, pose);
   }, [active, heading, pose]);
   useEffect(() => {
     if (active) return aim.followClock();

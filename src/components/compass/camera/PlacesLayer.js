@@ -9,8 +9,25 @@ import Anchor from "./Anchor.js";
 import PillLabel from "./PillLabel.js";
 
 const BOX = { width: 160, height: 320 };
-// Below the horizon, clear of the target's marker and of the reticle's figures.
-const dropOf = (row) => 60 + row * 32;
+
+function PlaceLabel({ pose, lens, azimuthDeg, row, name, distance }) {
+  // Below the horizon, clear of the target's marker and of the reticle's figures.
+  const drop = 60 + row * 32;
+  return (
+    <Anchor pose={pose} lens={lens} azimuthDeg={azimuthDeg} {...BOX}>
+      <View className="h-2.5 w-2.5 rounded-full bg-white" />
+      <View className="absolute top-1/2 w-px bg-white" style={{ height: drop }} />
+      <PillLabel
+        testID="ar-place"
+        name={name}
+        figure={distance}
+        fill={scenery.chalk}
+        ink={scenery.shade}
+        style={{ top: BOX.height / 2 + drop }}
+      />
+    </Anchor>
+  );
+}
 
 /** The saved places nearby, other than the target, hanging from the horizon. */
 export default function PlacesLayer({ pose, lens }) {
@@ -21,18 +38,16 @@ export default function PlacesLayer({ pose, lens }) {
 
   const others = records.filter((place) => place.id !== targetId);
   const lowestFirst = stackLabels(others, fix, lens, BOX.width + 4).sort((a, b) => b.row - a.row);
+  // Each label gets rounded figures, so that a new fix renders only those that it changes.
   return lowestFirst.map(({ id, name, distanceM, azimuthDeg, row }) => (
-    <Anchor key={id} pose={pose} lens={lens} azimuthDeg={azimuthDeg} {...BOX}>
-      <View className="h-2.5 w-2.5 rounded-full bg-white" />
-      <View className="absolute top-1/2 w-px bg-white" style={{ height: dropOf(row) }} />
-      <PillLabel
-        testID="ar-place"
-        name={name}
-        figure={formatDistance(distanceM, units)}
-        fill={scenery.chalk}
-        ink={scenery.shade}
-        style={{ top: BOX.height / 2 + dropOf(row) }}
-      />
-    </Anchor>
+    <PlaceLabel
+      key={id}
+      pose={pose}
+      lens={lens}
+      azimuthDeg={Number(azimuthDeg.toFixed(1))}
+      row={row}
+      name={name}
+      distance={formatDistance(distanceM, units)}
+    />
   ));
 }
