@@ -9,7 +9,8 @@ export default function PillLabel({ name, figure, fill, ink, style, testID }) {
       className="absolute h-7 max-w-full gap-0 rounded-full px-2.5"
       style={[{ backgroundColor: fill }, style]}
     >
-      <Text variant="label" numberOfLines={1} className="shrink" style={{ color: ink }}>
+      {/* Drawn last, since a browser gives whatever follows clipped text a layer of its own. */}
+      <Text variant="label" numberOfLines={1} className="z-10 shrink" style={{ color: ink }}>
         {name}
       </Text>
       {figure ? <Text variant="label" className="shrink-0" style={{ color: ink }}>{` · ${figure}`}</Text> : null}
