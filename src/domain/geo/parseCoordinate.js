@@ -1,13 +1,19 @@
 import { plainText } from "../../utils/typedText.js";
+import { distanceM } from "./greatCircle.js";
 import { LINK, parseLink } from "./mapLinks.js";
-import { onlyPoint, parsePair, UNREADABLE } from "./parsePair.js";
+import { DOUBTFUL_DASH, parseMessage, TWO_POSITIONS } from "./parseMessage.js";
+import { onlyPoint } from "./parsePair.js";
 
 const MAX_LENGTH = 5000;
-const TWO_POSITIONS = "There is more than one position in this text. Keep only the one you want.";
+// A coordinate beside a link is often the same spot, rounded.
+const SAME_SPOT_M = 100;
 
 // Other spellings of the marks and labels that parseAngle knows.
 const SPELLINGS = [
   [/^["'«](.*)["'»]$/, "$1"],
+  // Emoji, an accuracy, and a label with no space after it.
+  [/\p{Extended_Pictographic}\uFE0F?|(?:±|\+\/-) ?[\d.,]{1,9} ?(?:m|ft)\b/gu, " "],
+  [/([a-z]{2}:)(?=[+-]?\d)/g, "$1 "],
   [/\blat(?:itude)? ?[/,&-] ?(?:longitude|long|lon|lng)\b ?[:=]?/, " "],
   [/"?\blat(?:itude)?(?![a-z])\.?"? ?[:=]?/g, " lat "],
   [/"?\b(?:longitude|long|lon|lng)(?![a-z])\.?"? ?[:=]?/g, " lon "],
@@ -21,13 +27,13 @@ const SPELLINGS = [
   [/(\d) ?(?:degrees?|deg|\*)/g, "$1°"],
   [/(\d) ?(?:minutes?|min)\b/g, "$1'"],
   [/(\d) ?(?:seconds?|sec)\b/g, '$1"'],
-  [/([nsew]) - | - (?=[nsew])/g, "$1, "],
+  [/([\d°'"] ?[nsew]) - | - (?=[nsew] ?\d)/g, "$1, "],
   [/[()[\]{}<>]/g, " "],
   [/ +/g, " "],
 ];
 
 const TRAPS = [
-  [/\d[°'"]? - \d/, "The dash could be a minus or a separator. Use a comma, or put the minus right before the number."],
+  [/(^|\d[°'"]? |\b(lat|latitude|lng|lon|long|longitude) ?)- \d/, DOUBTFUL_DASH],
   [/[\d°'"] ?o(?![a-z'])|\bo ?\d/, "O is east in some languages and west in others. Use E or W."],
   [
     /[\d°'"] ?(nord|norte|süd|sud|sur|sul|ost|este?|ouest|oeste|ovest|zuid|oost)\b|\b(süd|sud|ouest|oeste|ovest|zuid) ?\d/,
@@ -39,27 +45,12 @@ const TRAPS = [
   ],
 ];
 
-// A word of a message: no digit, and not one of the letters, labels or marks of a coordinate.
-const isProse = (word) =>
-  (!/\d/.test(word) && !/^(lat|lon|[°'":]?[nsew]?[,;/|.]?[nsew]?|[+-])$/.test(word)) || /^[nsew]{2}$/.test(word);
-// Within a message, only figures that cannot be a house number or a price count as a coordinate.
-const isUnmistakable = (run) => /[.,]\d{4}|°/.test(run);
-const trimPunctuation = (text) => text.replace(/^[ ,;:=@]{1,9}|[ ,;./!?]{1,9}$/g, "");
-
 function parseText(text) {
   const plain = plainText(text);
   const trap = TRAPS.find(([pattern]) => pattern.test(plain));
-  if (trap) return { error: trap[1] };
-
-  const words = SPELLINGS.reduce((result, [from, to]) => result.replace(from, to), plain).split(" ");
-  if (!words.some(isProse)) return parsePair(trimPunctuation(words.join(" ")));
-
-  const runs = words
-    .map((word) => (isProse(word) ? "\n" : word))
-    .join(" ")
-    .split("\n");
-  const results = runs.filter(isUnmistakable).map((run) => parsePair(trimPunctuation(run)));
-  return onlyPoint(results, TWO_POSITIONS) ?? results[0] ?? { error: UNREADABLE };
+  return trap
+    ? { error: trap[1] }
+    : parseMessage(SPELLINGS.reduce((result, [from, to]) => result.replace(from, to), plain));
 }
 
 /**
@@ -74,5 +65,8 @@ export function parseCoordinate(text) {
 
   const links = (plain.match(LINK) ?? []).map((link) => parseLink(link, parseText));
   if (links.length === 0) return parseText(plain);
-  return onlyPoint(links, TWO_POSITIONS) ?? onlyPoint([parseText(plain.replace(LINK, " link "))]) ?? links[0];
+  const linked = onlyPoint(links, TWO_POSITIONS);
+  const written = onlyPoint([parseText(plain.replace(LINK, " link "))]);
+  if (written && linked && !linked.error && distanceM(linked, written) > SAME_SPOT_M) return { error: TWO_POSITIONS };
+  return linked ?? written ?? links[0];
 }
