@@ -17,7 +17,7 @@ export default function Screen({ title, dock, scroll = true, children }) {
         variant={title.length > LARGE_TITLE_LETTERS ? "heading" : "title"}
         role="heading"
         numberOfLines={2}
-        className={typing ? "hidden" : "px-5 pb-3 pt-4"}
+        className={typing ? "hidden" : "mb-3 px-5 pt-4"}
       >
         {title}
       </Text>
