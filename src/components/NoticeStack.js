@@ -9,17 +9,19 @@ const BRIEF_MS = 3000;
 
 /** Shows the newest of `state.notices` at the top of the display. Dismissing it uncovers the one before. */
 export default function NoticeStack() {
-  const { notices } = useAppState();
+  const { notices, phone } = useAppState();
   const insets = useSafeAreaInsets();
   const notice = useStore(notices, (state) => state.shown.at(-1));
+  const foreground = useStore(phone, (status) => status.foreground);
 
+  // A brief notice that comes as the app leaves waits for the user's return.
   useEffect(() => {
-    if (!notice) return;
+    if (!notice || !foreground) return;
     AccessibilityInfo.announceForAccessibility(notice.text);
     if (!notice.brief) return;
     const timer = setTimeout(() => notices.dismiss(notice.id), BRIEF_MS);
     return () => clearTimeout(timer);
-  }, [notice, notices]);
+  }, [foreground, notice, notices]);
 
   if (!notice) return null;
   return (

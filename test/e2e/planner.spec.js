@@ -118,3 +118,34 @@ test("with location denied it plans from a saved place, says so, and offers no A
   await app.sees("No moonrise on this day; next rise 29 Jan 01:03.");
   await app.audit("planner-moon-day");
 });
+
+test("the camera asks to be tilted up to the sun, and searches no spot in the ground", async ({ app, page }) => {
+  await pointTo(page, "sun");
+  await page.getByTestId("view-toggle").click();
+  await hold(app, page, { headingDeg: 256.55, tiltDeg: 70 });
+  await expect(page.getByTestId("turn")).toHaveText("Tilt up 44°");
+  await app.tap("When is it here?");
+  await app.sees("The reticle is below the horizon.");
+});
+
+test("at a tapped sunrise or sunset the sun is not below the horizon", async ({ app, page }) => {
+  await pointTo(page, "sun");
+  for (const day of [14, 15, 16]) {
+    for (const event of [/^Sunrise/, /^Sunset/]) {
+      await pickTime(app, page, `2027-04-${day}T12:00`);
+      await app.tap(/^The day/);
+      const time = (await app.control(event).getAttribute("aria-label")).slice(-5);
+      await app.tap(event);
+      await app.sees(`${day} Apr, ${time}`);
+      await expect(page.getByTestId("turn")).toHaveText(/^Turn \w+ \d+°$/);
+    }
+  }
+});
+
+test("the next full moon is never a past one", async ({ app, page }) => {
+  await pointTo(page, "moon");
+  // By astronomy-engine it is full on 21 April at 00:27, and then on 20 May.
+  await pickTime(app, page, "2027-04-21T22:00");
+  await app.tap(/^The day/);
+  await expect(app.control(/^Next full moon, Thu 20 May/)).toBeVisible();
+});

@@ -1,11 +1,14 @@
 import { cardinalPoint } from "../../domain/angles.js";
+import { facingDeg } from "../../domain/heading/pointing.js";
 import { useHeading } from "../../hooks/compass/useCompassStores.js";
 import useNorth from "../../hooks/compass/useNorth.js";
 import Text from "../Text.js";
 
 export default function HeadingReadout({ overCamera }) {
   const north = useNorth();
-  const degrees = useHeading(({ headingDeg }) => (headingDeg === null ? null : north.degrees(headingDeg)));
+  const degrees = useHeading((heading) =>
+    heading.headingDeg === null ? null : north.degrees(facingDeg(heading, overCamera)),
+  );
   return (
     <Text
       testID="heading"

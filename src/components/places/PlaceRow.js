@@ -4,14 +4,15 @@ import { formatDistance } from "../../utils/units.js";
 import ListRow from "../ListRow.js";
 
 /** One place from useNearbyPlaces. */
-export default function PlaceRow({ place, ...props }) {
+export default function PlaceRow({ place, refusal, ...props }) {
   const [units] = useSetting("units");
   const [format] = useSetting("coordinateFormat");
   return (
     <ListRow
       icon="location"
       title={place.name}
-      detail={formatCoordinate(place, format)}
+      detail={refusal ?? formatCoordinate(place, format)}
+      disabled={Boolean(refusal)}
       value={place.distanceM === undefined ? null : formatDistance(place.distanceM, units)}
       {...props}
     />

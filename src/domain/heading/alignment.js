@@ -23,8 +23,7 @@ function bodyReference(kind, fix, nowMs) {
 
 function placeReference(place, fix) {
   const doubtDeg = Math.atan2(Math.hypot(fix.accuracyM ?? Infinity, PLACE_ACCURACY_M), distanceM(fix, place)) / RADIANS;
-  if (doubtDeg > MAX_PLACE_DOUBT_DEG)
-    return { error: "That place is too close for this GPS fix. Pick one further away." };
+  if (doubtDeg > MAX_PLACE_DOUBT_DEG) return { error: "That place is too close for this GPS fix." };
   return { azimuthDeg: bearingDeg(fix, place), uncertaintyDeg: Math.hypot(doubtDeg, AIM_DEG.reticle) };
 }
 

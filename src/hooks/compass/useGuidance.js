@@ -1,21 +1,28 @@
 import { useEffect, useState } from "react";
-import { isOnTarget, turnDeg } from "../../domain/heading/guidance.js";
+import { isOnTarget, wayTo } from "../../domain/heading/guidance.js";
 import { useDevice } from "../useServices.js";
 import { useAim, useHeading } from "./useCompassStores.js";
 
+const MOVES = {
+  left: { icon: "arrow-back", words: "Turn left" },
+  right: { icon: "arrow-forward", words: "Turn right" },
+  up: { icon: "arrow-up", words: "Tilt up" },
+  down: { icon: "arrow-down", words: "Tilt down" },
+};
+
 /** The way to the target as `{ icon, words }`, or null while unknown. Ticks once on coming onto it, and on arriving. */
-export default function useGuidance() {
+export default function useGuidance(inCamera) {
   const { haptics } = useDevice();
-  const bearingDeg = useAim((aim) => aim.direction?.azimuthDeg);
+  const direction = useAim((aim) => aim.direction);
   const arrived = useAim((aim) => Boolean(aim.arrived));
   const unsure = useAim((aim) => aim.unsure);
   const isDown = useAim((aim) => aim.isDown);
-  const offDeg = useHeading(({ headingDeg }) =>
-    headingDeg === null || bearingDeg === undefined ? null : Math.round(turnDeg(headingDeg, bearingDeg)),
-  );
+  const figures = useHeading((heading) => heading);
+  const way =
+    direction && figures.headingDeg !== null ? wayTo(direction, figures, { inCamera, inSky: isDown === false }) : null;
 
   const [wasOnTarget, setWasOnTarget] = useState(false);
-  const onTarget = offDeg !== null && !arrived && isOnTarget(offDeg, wasOnTarget);
+  const onTarget = way !== null && !arrived && isOnTarget(way.missDeg, wasOnTarget);
   if (onTarget !== wasOnTarget) setWasOnTarget(onTarget);
 
   useEffect(() => {
@@ -26,11 +33,9 @@ export default function useGuidance() {
     return unsure
       ? { icon: "help-circle", words: "You may have arrived" }
       : { icon: "flag", words: "You have arrived" };
-  if (offDeg === null) return null;
+  if (!way) return null;
   const below = isDown ? " · below the horizon" : "";
   if (onTarget) return { icon: "checkmark-circle", words: `On target${below}` };
-  return {
-    icon: offDeg > 0 ? "arrow-forward" : "arrow-back",
-    words: `Turn ${offDeg > 0 ? "right" : "left"} ${Math.abs(offDeg)}°${below}`,
-  };
+  const { icon, words } = MOVES[way.move];
+  return { icon, words: `${words} ${way.byDeg}°${below}` };
 }

@@ -5,8 +5,10 @@ import { hasArrived, isArrivalUnsure } from "../../domain/heading/guidance.js";
 import { planDay } from "../../domain/sky/planDay.js";
 import { skyPosition } from "../../domain/sky/skyPosition.js";
 import { throttleStore } from "../throttleStore.js";
-import { selectDeclinationDeg } from "./createSite.js";
+import { selectDeclinationDeg, selectObserver } from "./createSite.js";
 
+// So that a body counts as up at the very instant of its rising or setting.
+const ON_HORIZON_DEG = 0.001;
 const level = (azimuthDeg) => ({ azimuthDeg, altitudeDeg: 0 });
 
 /**
@@ -32,7 +34,7 @@ export function createAim({ device, settings, position, places, choices, site })
 
   function aimAtBody(body, { day }) {
     const { pickedMs } = choices.getState();
-    const observer = site.getState().planPlace ?? site.getState().here;
+    const observer = selectObserver(site.getState());
     const atMs = pickedMs ?? device.clock.now();
     if (!observer) return { body };
     const direction = skyPosition(body, atMs, observer);
@@ -42,7 +44,7 @@ export function createAim({ device, settings, position, places, choices, site })
       atMs,
       picked: pickedMs !== null,
       direction,
-      isDown: direction.clearanceDeg <= 0,
+      isDown: direction.clearanceDeg < -ON_HORIZON_DEG,
       day: sameDay ? day : planDay(body, atMs, observer),
     };
   }

@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { facingDeg } from "../../domain/heading/pointing.js";
 import { createAim } from "./createAim.js";
 import { createHeading } from "./createHeading.js";
 import { createSite, selectDeclinationDeg } from "./createSite.js";
@@ -31,10 +32,11 @@ export function createCompass(context) {
 
     chooseTarget,
     /** Kept as a magnetic bearing, so that the line does not jump when the first position arrives. */
-    lockBearing() {
+    lockBearing(inCamera) {
       const pointing = heading.now();
-      if (pointing)
-        chooseTarget({ kind: "bearing", magneticDeg: pointing.headingDeg - selectDeclinationDeg(site.getState()) });
+      if (!pointing) return;
+      const bearingDeg = facingDeg({ ...pointing, ...pointing.sight }, inCamera);
+      chooseTarget({ kind: "bearing", magneticDeg: bearingDeg - selectDeclinationDeg(site.getState()) });
     },
     /** Null returns to the present. */
     pickTime: (pickedMs) => choices.setState({ pickedMs }),

@@ -80,9 +80,10 @@ export function createHeading({ device, position, notices, site }) {
   position.subscribe(
     ({ fix }) => alignedAt && fix && hasWalkedAway(alignedAt, fix) && endAlignment("you have walked away"),
   );
-  site.subscribe(({ field }) => {
+  // The field of a place that is only planned from would make the one here look like steel.
+  site.subscribe(({ here, field }) => {
     if (
-      !field ||
+      !here ||
       (filterField && Object.keys(field).every((key) => Math.abs(field[key] - filterField[key]) < SAME_FIELD))
     )
       return;

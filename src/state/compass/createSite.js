@@ -32,5 +32,8 @@ export function createSite({ device, position, places, choices }) {
   return store;
 }
 
+/** Where the sky is seen from, or null. */
+export const selectObserver = (site) => site.planPlace ?? site.here;
+
 /** What to add to a magnetic bearing. Without a site it is zero, and every bearing is magnetic. */
 export const selectDeclinationDeg = (site) => site.field?.declinationDeg ?? 0;

@@ -1,7 +1,7 @@
 import { cardinalPoint, wholeDegrees, wrap180 } from "../../../src/domain/angles.js";
 import { findReference, measureAlignment } from "../../../src/domain/heading/alignment.js";
-import { hasArrived, isArrivalUnsure } from "../../../src/domain/heading/guidance.js";
-import { hasVisiblyMoved, pointingOf } from "../../../src/domain/heading/pointing.js";
+import { hasArrived, isArrivalUnsure, wayTo } from "../../../src/domain/heading/guidance.js";
+import { facingDeg, hasVisiblyMoved, pointingOf } from "../../../src/domain/heading/pointing.js";
 import { attitudeOf } from "../../fakes/physics.js";
 
 test.each([
@@ -14,8 +14,32 @@ test.each([
   [170, 0],
   [90, 10],
   [120, -30],
+  [90, 90],
+  [90, 180],
+  [-50, 0],
+  [-70, 0],
+  [180, 0],
 ])("faces 090° at %i° of tilt and %i° of roll", (tiltDeg, rollDeg) => {
   expect(pointingOf(attitudeOf({ headingDeg: 90, tiltDeg, rollDeg }), 0).headingDeg).toBeCloseTo(90, 5);
+});
+
+test("with the top edge tipped down, a slight roll moves the heading slightly", () => {
+  const { headingDeg } = pointingOf(attitudeOf({ headingDeg: 90, tiltDeg: -45, rollDeg: 1 }), 0);
+  expect(Math.abs(headingDeg - 90)).toBeLessThan(1.5);
+});
+
+test("a camera held sideways and looking down faces where its reticle does", () => {
+  const { headingDeg, sight } = pointingOf(attitudeOf({ headingDeg: 90, tiltDeg: 50, rollDeg: 90 }), 0);
+  expect(facingDeg({ headingDeg, ...sight }, true)).toBeCloseTo(90, 5);
+});
+
+test.each([
+  ["turns first", { azimuthDeg: 130, altitudeDeg: 30 }, 0, { move: "right", byDeg: 40 }],
+  ["then tilts", { azimuthDeg: 91, altitudeDeg: 65 }, 0, { move: "up", byDeg: 65, missDeg: 65 }],
+  ["is on it across the zenith", { azimuthDeg: 270, altitudeDeg: 89.5 }, 89.5, { missDeg: expect.closeTo(1) }],
+])("looking for the sun, the camera %s", (_, sun, altitudeDeg, way) => {
+  const figures = { headingDeg: 90, azimuthDeg: 90, altitudeDeg };
+  expect(wayTo(sun, figures, { inCamera: true, inSky: true })).toMatchObject(way);
 });
 
 test("an easterly declination is added to a magnetic heading", () => {

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import { facingDeg, FLOOR_DEG } from "../../../domain/heading/pointing.js";
 import { useHeading } from "../../../hooks/compass/useCompassStores.js";
 import useNorth from "../../../hooks/compass/useNorth.js";
 import { formatFixed } from "../../../utils/numbers.js";
@@ -7,15 +8,13 @@ import { scenery } from "../../../utils/theme.js";
 import ChalkText from "./ChalkText.js";
 
 const CROSS = "M-22 0H-9M9 0H22M0 -22V-9M0 9V22";
-// Looking more steeply down than this, the camera has no bearing worth a figure.
-const FLOOR_DEG = -70;
 
 function SightFigures() {
   const north = useNorth();
-  const figures = useHeading(({ azimuthDeg, altitudeDeg }) =>
-    altitudeDeg < FLOOR_DEG
+  const figures = useHeading((heading) =>
+    heading.altitudeDeg < FLOOR_DEG
       ? "Hold the phone up"
-      : `${north.degrees(azimuthDeg)}° · height ${formatFixed(altitudeDeg)}°`,
+      : `${north.degrees(facingDeg(heading, true))}° · height ${formatFixed(heading.altitudeDeg)}°`,
   );
   return <ChalkText className="absolute top-1/2 mt-8 rounded-full bg-black px-2">{figures}</ChalkText>;
 }

@@ -29,10 +29,10 @@ export default function SkyMap({ pose, size, day }) {
     return { transform: [{ translateX: x * scale }, { translateY: y * scale }] };
   });
 
-  // The path bends towards the equator, so its labels stand on the poleward side.
+  // The path bends towards the equator, so its labels stand on the poleward side, and apart on the shortest days.
   function besideEnd({ azimuthDeg }) {
     const { x, y } = polar(azimuthDeg, HORIZON - 22);
-    return { x, y: y + (day.observer.lat < 0 ? 16 : -16) };
+    return { x: Math.sign(x) * Math.max(Math.abs(x), 18), y: y + (day.observer.lat < 0 ? 16 : -16) };
   }
 
   return (

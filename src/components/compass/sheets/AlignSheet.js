@@ -24,7 +24,7 @@ const LANDMARKS = [
 ];
 
 export default function AlignSheet({ onStep, onClose }) {
-  const { heading } = useAppState().compass;
+  const { compass, position } = useAppState();
   const canAlign = useCanAlign();
   const here = useSite((site) => site.here);
   const aligned = useHeading((figures) => figures.aligned);
@@ -32,7 +32,7 @@ export default function AlignSheet({ onStep, onClose }) {
   const [choosingPlace, setChoosingPlace] = useState(false);
 
   function clear() {
-    heading.clearAlignment();
+    compass.heading.clearAlignment();
     onClose();
   }
 
@@ -41,6 +41,7 @@ export default function AlignSheet({ onStep, onClose }) {
     return (
       <PlacePickerSheet
         title="Which place can you see?"
+        refusalOf={(place) => findReference({ kind: "place", place }, position.getState().fix ?? here).error}
         onPick={(place) => onStep({ kind: "place", place })}
         onClose={() => setChoosingPlace(false)}
       />

@@ -43,7 +43,7 @@ function DayDetails({ onClose }) {
           {sentence}
         </Text>
       ))}
-      {dayMoments(day, north).map((moment) => (
+      {dayMoments(day, atMs, north).map((moment) => (
         <MomentRow key={moment.title + moment.atMs} {...moment} onClose={onClose} />
       ))}
     </>

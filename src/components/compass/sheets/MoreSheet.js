@@ -1,4 +1,5 @@
 import useCanAlign from "../../../hooks/compass/useCanAlign.js";
+import useHasCompass from "../../../hooks/compass/useHasCompass.js";
 import { useAppState } from "../../../hooks/useServices.js";
 import useSetting from "../../../hooks/useSetting.js";
 import ListRow from "../../ListRow.js";
@@ -9,9 +10,10 @@ export default function MoreSheet({ day, inCamera, onOpen, onStep, onClose }) {
   const { compass } = useAppState();
   const [north, setNorth] = useSetting("north");
   const canAlign = useCanAlign();
+  const hasCompass = useHasCompass();
 
   function lock() {
-    compass.lockBearing();
+    compass.lockBearing(inCamera);
     onClose();
   }
 
@@ -26,7 +28,7 @@ export default function MoreSheet({ day, inCamera, onOpen, onStep, onClose }) {
         on={north === "magnetic"}
         onChange={(on) => setNorth(on ? "magnetic" : "true")}
       />
-      {inCamera && (
+      {inCamera && hasCompass && (
         <ListRow
           inset
           icon="scan"
@@ -38,7 +40,7 @@ export default function MoreSheet({ day, inCamera, onOpen, onStep, onClose }) {
       {day && <ListRow inset icon="location" title="Plan from a saved place" onPress={() => onOpen("plan")} />}
       {day && <ListRow inset icon="today" color="sun-ink" title="The day's times" onPress={() => onOpen("day")} />}
       {canAlign && <ListRow inset icon="locate" title="Align" onPress={() => onOpen("align")} />}
-      <ListRow inset icon="lock-closed" color="good" title="Lock this bearing" onPress={lock} />
+      {hasCompass && <ListRow inset icon="lock-closed" color="good" title="Lock this bearing" onPress={lock} />}
     </Sheet>
   );
 }

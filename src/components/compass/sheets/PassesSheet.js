@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { bearingPasses } from "../../../domain/sky/bearingPasses.js";
+import { bearingDoubt, spotDoubt } from "../../../domain/sky/passDoubt.js";
 import useCanAlign from "../../../hooks/compass/useCanAlign.js";
 import useNorth from "../../../hooks/compass/useNorth.js";
 import useYearSearch from "../../../hooks/compass/useYearSearch.js";
@@ -9,6 +10,18 @@ import Button from "../../Button.js";
 import Sheet from "../../Sheet.js";
 import Text from "../../Text.js";
 import PassList from "../sky/PassList.js";
+
+// Nothing that has risen comes within a degree of a lower spot.
+const LOWEST_SPOT_DEG = -2;
+
+function findRefusal({ sight }, inCamera) {
+  if (!sight) return "The compass has no heading yet.";
+  return (
+    inCamera &&
+    sight.altitudeDeg < LOWEST_SPOT_DEG &&
+    "The reticle is below the horizon. Hold the phone up, put it on a spot in the sky, and ask again."
+  );
+}
 
 function YearAnswer({ question, onClose }) {
   const north = useNorth();
@@ -21,6 +34,7 @@ function YearAnswer({ question, onClose }) {
     <PassList
       question={question}
       {...search}
+      doubtOf={spotDoubt}
       found={`In the next twelve months the ${body} passes within 1° of ${spot}, at these times.`}
       never={`In the next twelve months the ${body} never passes ${spot}.`}
       onClose={onClose}
@@ -30,11 +44,13 @@ function YearAnswer({ question, onClose }) {
 
 function DayAnswer({ question, day, onClose }) {
   const bearing = useNorth().bearing(question.headingDeg);
+  const answer = bearingPasses(day, question.headingDeg);
   return (
     <PassList
       question={question}
-      {...bearingPasses(day, question.headingDeg)}
-      found={`The ${day.body} bears ${bearing} at this time.`}
+      {...answer}
+      doubtOf={bearingDoubt}
+      found={`The ${day.body} bears ${bearing} at ${answer.passes.length > 1 ? "these times" : "this time"}.`}
       never={`On this day the ${day.body} is never up on ${bearing}.`}
       onClose={onClose}
     />
@@ -54,6 +70,7 @@ export default function PassesSheet({ day, inCamera, onOpen, onClose }) {
     uncertaintyDeg: Math.ceil(heading.getState().uncertaintyDeg),
   }));
   const Answer = inCamera ? YearAnswer : DayAnswer;
+  const refusal = findRefusal(question, inCamera);
 
   return (
     <Sheet
@@ -62,11 +79,7 @@ export default function PassesSheet({ day, inCamera, onOpen, onClose }) {
       onClose={onClose}
       action={canAlign && <Button label="Align" icon="locate" tone="accent" wide onPress={() => onOpen("align")} />}
     >
-      {question.sight ? (
-        <Answer question={question} day={day} onClose={onClose} />
-      ) : (
-        <Text className="px-1">The compass has not started yet. Try again in a moment.</Text>
-      )}
+      {refusal ? <Text className="px-1">{refusal}</Text> : <Answer question={question} day={day} onClose={onClose} />}
     </Sheet>
   );
 }

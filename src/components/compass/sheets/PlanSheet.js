@@ -19,11 +19,15 @@ export default function PlanSheet({ onOpen, onClose }) {
       onPick={({ id }) => compass.planFrom(id)}
       onClose={onClose}
     >
-      {selectedId ? (
-        <Button label="Plan from here" tone="accent" wide onPress={planFromHere} />
-      ) : (
-        <Button label="Add a place" tone="accent" wide onPress={() => onOpen("newPlan")} />
-      )}
+      <Button
+        label="Add a place"
+        icon="add"
+        tone="accent"
+        iconOnly={Boolean(selectedId)}
+        wide={!selectedId}
+        onPress={() => onOpen("newPlan")}
+      />
+      {selectedId && <Button label="Plan from here" tone="accent" wide onPress={planFromHere} />}
     </PlacePickerSheet>
   );
 }

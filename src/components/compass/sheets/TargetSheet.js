@@ -6,6 +6,7 @@ import useNearbyPlaces from "../../../hooks/useNearbyPlaces.js";
 import useNow from "../../../hooks/useNow.js";
 import { useAppState } from "../../../hooks/useServices.js";
 import useSetting from "../../../hooks/useSetting.js";
+import { selectObserver } from "../../../state/compass/createSite.js";
 import { DAY_MS, formatTime, MINUTE_MS, nearestMinute } from "../../../utils/dates.js";
 import { formatDistance } from "../../../utils/units.js";
 import ListRow from "../../ListRow.js";
@@ -33,7 +34,7 @@ export default function TargetSheet({ onOpen, onClose }) {
   const [units] = useSetting("units");
   const { records } = useNearbyPlaces();
   const chosen = useAim((aim) => aim.kind);
-  const observer = useSite((site) => site.planPlace ?? site.here);
+  const observer = useSite(selectObserver);
   const nowMs = useNow(MINUTE_MS);
 
   const details = {

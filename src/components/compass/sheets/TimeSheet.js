@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { useAppState } from "../../../hooks/useServices.js";
 import DateTimeSheet from "../../DateTimeSheet.js";
+import { selectMinuteMs } from "../sky/selectMinuteMs.js";
 
 export default function TimeSheet({ onClose }) {
   const { compass } = useAppState();
-  const [shown] = useState(() => new Date(compass.aim.getState().atMs));
+  const [shown] = useState(() => new Date(selectMinuteMs(compass.aim.getState())));
   return (
     <DateTimeSheet
       title="Date and time"

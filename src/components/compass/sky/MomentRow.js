@@ -5,13 +5,12 @@ import ListRow from "../../ListRow.js";
 /** A row of a sheet that shows a time, and sets the compass to it when tapped. */
 export default function MomentRow({ atMs, onClose, ...props }) {
   const { compass } = useAppState();
-  const minuteMs = nearestMinute(atMs);
   return (
     <ListRow
       inset
-      value={formatTime(minuteMs)}
+      value={formatTime(nearestMinute(atMs))}
       onPress={() => {
-        compass.pickTime(minuteMs);
+        compass.pickTime(atMs);
         onClose();
       }}
       {...props}

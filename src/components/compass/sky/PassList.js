@@ -1,19 +1,19 @@
 import { View } from "react-native";
-import { timeDoubtMs } from "../../../domain/sky/bearingPasses.js";
 import { LIGHT_NAMES, lightAt } from "../../../domain/sky/light.js";
 import { describeMoon } from "../../../domain/sky/moonPhase.js";
 import { formatDay, formatDuration, HOUR_MS, MINUTE_MS, nearestMinute } from "../../../utils/dates.js";
-import { formatFixed } from "../../../utils/numbers.js";
+import { formatCount, formatFixed } from "../../../utils/numbers.js";
 import RecordList from "../../RecordList.js";
 import Text from "../../Text.js";
 import { TARGETS } from "../targets.js";
 import MomentRow from "./MomentRow.js";
 import PlanNote from "./PlanNote.js";
 
-function describeDoubt({ body, observer, uncertaintyDeg }, atMs) {
-  const doubtMs = timeDoubtMs(body, atMs, observer, uncertaintyDeg);
-  const span = doubtMs < 3 * HOUR_MS ? `about ±${formatDuration(Math.max(doubtMs, MINUTE_MS))}` : "hours either way";
-  return `The heading's ±${uncertaintyDeg}° means ${span}.`;
+function describeDoubt(uncertaintyDeg, { timeMs, days }) {
+  const span = timeMs < 3 * HOUR_MS ? `about ±${formatDuration(Math.max(timeMs, MINUTE_MS))}` : "hours either way";
+  const sentence = `The heading's ±${uncertaintyDeg}° means ${span}`;
+  if (!days) return `${sentence}.`;
+  return `${sentence}, and ${days === Infinity ? "perhaps other dates" : `±${formatCount(days, "day")}`}.`;
 }
 
 function describePass({ body, observer }, { atMs, altitudeDeg, missDeg }) {
@@ -24,7 +24,7 @@ function describePass({ body, observer }, { atMs, altitudeDeg, missDeg }) {
 }
 
 /** The answer to a `question`: the `passes`, under the sentence `found`; or else `never`, and the `nearest` it comes. */
-export default function PassList({ question, passes, nearest, found, never, onClose }) {
+export default function PassList({ question, passes, nearest, found, never, doubtOf, onClose }) {
   const { icon, color } = TARGETS[question.body];
   const shown = passes.length ? passes : [nearest].filter(Boolean);
   const miss = nearest
@@ -37,7 +37,9 @@ export default function PassList({ question, passes, nearest, found, never, onCl
       header={
         <View className="gap-1">
           <Text variant="detail" className="px-1 text-ink">
-            {passes.length ? `${found} ${describeDoubt(question, passes[0].atMs)}` : never + miss}
+            {passes.length
+              ? `${found} ${describeDoubt(question.uncertaintyDeg, doubtOf(question, passes[0].atMs))}`
+              : never + miss}
           </Text>
           <PlanNote />
         </View>

@@ -1,13 +1,13 @@
 import { LIGHT_NAMES } from "../../../domain/sky/light.js";
 import { nextMoonMs } from "../../../domain/sky/moonPhase.js";
-import { formatDay, formatTime, nearestMinute } from "../../../utils/dates.js";
+import { formatDay, formatTime, MINUTE_MS, nearestMinute } from "../../../utils/dates.js";
 import { formatFixed } from "../../../utils/numbers.js";
 import { TARGETS } from "../targets.js";
 
 const LIGHT_LOOKS = { golden: { icon: "sunny", color: "sun-ink" }, blue: { icon: "cloudy-night", color: "action" } };
 
 /** The rows of the day sheet, in order: `{ atMs, icon, color, title, detail }`. */
-export function dayMoments(day, north) {
+export function dayMoments(day, shownMs, north) {
   const { name, color } = TARGETS[day.body];
   const moment = (icon, title, { atMs, azimuthDeg }, more = "") => ({
     atMs,
@@ -33,7 +33,7 @@ export function dayMoments(day, north) {
       detail: `Until ${formatTime(nearestMinute(toMs))}`,
     }));
   const phases = (day.body === "moon" ? ["full", "new"] : []).map((which) => {
-    const atMs = nearestMinute(nextMoonMs(which, day.fromMs));
+    const atMs = nearestMinute(nextMoonMs(which, shownMs + MINUTE_MS));
     return {
       atMs,
       color,
