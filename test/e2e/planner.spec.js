@@ -122,7 +122,7 @@ test("with location denied it plans from a saved place, says so, and offers no A
 test("the camera asks to be tilted up to the sun, and searches no spot in the ground", async ({ app, page }) => {
   await pointTo(page, "sun");
   await page.getByTestId("view-toggle").click();
-  await hold(app, page, { headingDeg: 256.55, tiltDeg: 70 });
+  await hold(app, page, { headingDeg: 256.55, tiltDeg: 70.3 });
   await expect(page.getByTestId("turn")).toHaveText("Tilt up 44°");
   await app.tap("When is it here?");
   await app.sees("The reticle is below the horizon.");
