@@ -4,17 +4,10 @@ import { useAppState } from "../../hooks/useServices.js";
 import { formatTime, MINUTE_MS } from "../../utils/dates.js";
 import Banner from "../Banner.js";
 
-/**
- * The reminder's twin on screen, for a user who opened the app instead of pressing the notification's action.
- * It shows only while there is a running `session` whose site has been left.
- */
-export default function DepartureBanner({ session }) {
+function LeftSite({ sessionId, leftAt }) {
   const { jobs, notices } = useAppState();
   const nowMs = useNow(MINUTE_MS);
-  const leftAt = session?.presence?.leftAt;
-  if (!leftAt) return null;
-
-  const stop = () => jobs.stopTimer(session.id, Date.parse(leftAt)).then(notices.report);
+  const stop = () => jobs.stopTimer(sessionId, Date.parse(leftAt)).then(notices.report);
   return (
     <Banner
       tone="caution"
@@ -23,4 +16,13 @@ export default function DepartureBanner({ session }) {
       action={{ label: `End session at ${formatTime(leftAt)}`, run: stop }}
     />
   );
+}
+
+/**
+ * The reminder's twin on screen, for a user who opened the app instead of pressing the notification's action.
+ * It shows only while there is a running `session` whose site has been left.
+ */
+export default function DepartureBanner({ session }) {
+  const leftAt = session?.presence?.leftAt;
+  return leftAt ? <LeftSite sessionId={session.id} leftAt={leftAt} /> : null;
 }
