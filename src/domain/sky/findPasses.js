@@ -7,7 +7,7 @@ import { traceSky } from "./traceSky.js";
 
 const WITHIN_DEG = 1;
 // How long a body takes to come round again, and the most that its path can shift in one such lap.
-const LAPS = { sun: { lapMs: DAY_MS, shiftDeg: 0.42 }, moon: { lapMs: 1.03505 * DAY_MS, shiftDeg: 8 } };
+export const LAPS = { sun: { lapMs: DAY_MS, shiftDeg: 0.42 }, moon: { lapMs: 1.03505 * DAY_MS, shiftDeg: 8 } };
 // Refraction and the body's own motion can put its closest approach this much nearer than the first estimate.
 const SLACK_DEG = 1;
 

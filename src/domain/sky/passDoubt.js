@@ -1,13 +1,12 @@
 // What a heading that may be `uncertaintyDeg` off means for a pass at `atMs`: `timeMs` either way, and perhaps `days`.
 import { DAY_MS, MINUTE_MS } from "../../utils/dates.js";
 import { RADIANS, wrap180 } from "../angles.js";
-import { closestApproaches, nearestOf } from "./findPasses.js";
+import { closestApproaches, LAPS, nearestOf } from "./findPasses.js";
 import { skyPosition } from "./skyPosition.js";
 
 const SEASON_MS = 92 * DAY_MS;
 // Half of what the sun's path shifts in a day, at most.
 const AS_NEAR_DEG = 0.2;
-const MOON_MS_PER_DEG = 4.14 * MINUTE_MS;
 
 /** For a pass through a bearing: how long the body takes to move through the doubt. */
 export function bearingDoubt({ body, observer, uncertaintyDeg }, atMs) {
@@ -19,7 +18,7 @@ export function bearingDoubt({ body, observer, uncertaintyDeg }, atMs) {
 export function spotDoubt({ body, observer, sight, uncertaintyDeg }, atMs) {
   if (body === "moon") {
     const acrossDeg = uncertaintyDeg * Math.cos(sight.altitudeDeg * RADIANS);
-    return { timeMs: acrossDeg * MOON_MS_PER_DEG, days: Infinity };
+    return { timeMs: (acrossDeg / 360) * LAPS.moon.lapMs, days: Infinity };
   }
 
   function passBeside(offDeg) {
