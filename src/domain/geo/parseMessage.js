@@ -23,7 +23,8 @@ function parseRun(run) {
   // A letter that cannot be the message's vouches for its partner.
   const paired = countLetters(forms.at(-1)) > 0 ? forms.filter((form) => countLetters(form) === 2) : [];
   const doubt = /^(?:[nsew] )?- /.test(run) ? DOUBTFUL_DASH : DOUBTFUL_WORD;
-  return onlyPoint(paired.length > 0 ? paired.map(parsePair) : forms.map(parsePair), doubt) ?? parsePair(run);
+  const readings = Array.from(new Set(paired.length > 0 ? paired : forms), parsePair);
+  return onlyPoint(readings, doubt) ?? parsePair(run);
 }
 
 /** Reads a coordinate that stands alone, or the only one among the words of a message. */
